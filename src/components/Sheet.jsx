@@ -1,0 +1,137 @@
+import X from 'lucide-react-native/icons/x';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLayout } from '../hooks/useLayout';
+import { ThemeScope, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useSheetPresence } from './useSheetPresence';
+
+const RADIUS = 20;
+const SIDE_WIDTH = 360;
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 900;
+
+/** Returns how a sheet is placed: a dialog on tablets, at the side in landscape, else at the bottom. */
+function usePlacement() {
+  const { isTablet, isLandscape, height } = useLayout();
+  const insets = useSafeAreaInsets();
+  if (isTablet) {
+    return {
+      container: { justifyContent: 'center', alignItems: 'center', padding: 48 },
+      panel: { width: 520, borderRadius: RADIUS, paddingBottom: 12 },
+      offset: { x: 0, y: 40, opacity: 0 },
+    };
+  }
+  if (isLandscape) {
+    return {
+      container: { alignItems: 'flex-end' },
+      panel: {
+        flex: 1,
+        width: SIDE_WIDTH + insets.right,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom,
+        borderTopLeftRadius: RADIUS,
+        borderBottomLeftRadius: RADIUS,
+      },
+      offset: { x: SIDE_WIDTH + insets.right, y: 0, opacity: 1 },
+    };
+  }
+  return {
+    isDraggable: true,
+    container: { justifyContent: 'flex-end', paddingTop: insets.top + 12 },
+    panel: { paddingBottom: insets.bottom + 8, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+    offset: { x: 0, y: height * 0.8, opacity: 1 },
+  };
+}
+
+function SheetPanel({ progress, onClose, title, action, footer, isScrollable = true, children }) {
+  const { colors } = useTheme();
+  const { container, panel, offset, isDraggable = false } = usePlacement();
+  const dragY = useSharedValue(0);
+  const dragGesture = Gesture.Pan()
+    .enabled(isDraggable)
+    .activeOffsetY(8)
+    .onUpdate((event) => dragY.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      dragY.set(withTiming(0));
+    });
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(offset.opacity, progress.value),
+    transform: [
+      { translateX: (1 - progress.value) * offset.x },
+      { translateY: (1 - progress.value) * offset.y + dragY.value },
+    ],
+  }));
+
+  return (
+    <View style={[{ flex: 1 }, container]}>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black/60" />
+      </Animated.View>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[{ flexShrink: 1, backgroundColor: colors.surface }, panel, motionStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} className="pb-1 pl-4 pr-2 pt-2">
+            {isDraggable ? <View className="h-1 w-9 self-center rounded-full bg-muted/40" /> : null}
+            <View className="min-h-12 flex-row items-center gap-1">
+              <Text role="heading" variant="title" numberOfLines={3} className="flex-1 py-1">
+                {title}
+              </Text>
+              {action}
+              <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12, gap: 16 }}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="shrink grow">{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-4 pb-1 pt-3">{footer}</View> : null}
+      </Animated.View>
+    </View>
+  );
+}
+
+/**
+ * A modal sheet. `onClose` asks the owner to clear `isOpen`. `onClosed` runs once the sheet has
+ * left the screen: open another sheet or a system picker from there.
+ * @param {{ isOpen: boolean, onClose: () => void, onClosed?: () => void, title: string, action?: import('react').ReactNode, footer?: import('react').ReactNode, isScrollable?: boolean, children: import('react').ReactNode }} props
+ */
+export function Sheet({ isOpen, onClosed, ...panelProps }) {
+  const { isMounted, progress } = useSheetPresence(isOpen, onClosed);
+  if (!isMounted) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={panelProps.onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <ThemeScope className="flex-1">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <SheetPanel progress={progress} {...panelProps} />
+          </KeyboardAvoidingView>
+        </ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

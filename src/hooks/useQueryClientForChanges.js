@@ -1,0 +1,41 @@
+import { QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+// The data is local: it is stale only after a change event, and is readable offline.
+const DEFAULT_OPTIONS = {
+  queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+  mutations: { networkMode: 'always' },
+};
+
+/**
+ * Returns a QueryClient that refetches the queries whose key starts with a topic that `changes`
+ * emits. Events that arrive during a refetch, as in a scan, are merged into one more refetch.
+ */
+export function useQueryClientForChanges(changes) {
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: DEFAULT_OPTIONS }));
+
+  useEffect(() => {
+    const staleTopics = new Set();
+    const refetchingTopics = new Set();
+
+    async function refetchTopic(topic) {
+      staleTopics.add(topic);
+      if (refetchingTopics.has(topic)) return;
+      refetchingTopics.add(topic);
+      while (staleTopics.delete(topic)) {
+        // Invalidation joins a first fetch that is in flight, which may have read the old rows.
+        await queryClient.cancelQueries({ queryKey: [topic], type: 'active' });
+        await queryClient.invalidateQueries({ queryKey: [topic] });
+      }
+      refetchingTopics.delete(topic);
+    }
+
+    const unsubscribe = changes.subscribe(refetchTopic);
+    return () => {
+      unsubscribe();
+      queryClient.clear();
+    };
+  }, [changes, queryClient]);
+
+  return queryClient;
+}

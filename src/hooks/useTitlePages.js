@@ -1,0 +1,22 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+
+const PAGE_SIZE = 120;
+
+const flattenPages = ({ pages }) => pages.flat();
+
+/**
+ * Loads titles a page at a time, for TitleGrid. `data` is the flat list loaded so far.
+ * @param {unknown[]} queryKey Starts with the topic that invalidates it.
+ * @param {(page: { offset: number, limit: number }) => Promise<object[]>} loadPage
+ */
+export function useTitlePages(queryKey, loadPage) {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage({ offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, _pages, lastOffset) =>
+      lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+  });
+}
