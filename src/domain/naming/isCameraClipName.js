@@ -2,7 +2,7 @@ import { YEAR } from './vocabulary';
 
 const CAMERA_CLIP_PATTERNS = [
   // A device prefix and a counter or timestamp: IMG_0102, PXL_20240309_181502, DSCF0001.
-  /^(?:img|vid|video|mov|mvi|mah|pxl|dji|dsc[fn]?|cimg|pict|sam|win|trim)[_-]?e?\d{4}/i,
+  /^(?:img|vid|video|mov|mvi|mah|pxl|dji|dsc[fn]?|cimg|pict|win)[_-]?e?\d{4}(?![._ ]\d{3,4}p)/i,
   // GoPro, Sony and Panasonic counters: GOPR0311, GX010311, C0001, P1000123.
   /^(?:gopr\d{4}|g[hxp]\d{6}|c\d{4}|p\d{7})\b/i,
   // Screen recorders and messengers.

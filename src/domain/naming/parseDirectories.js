@@ -1,11 +1,14 @@
 import { parseSeriesName } from './parseEpisode';
 import { parseSegment } from './parseSegment';
-import { SEASON_WORD } from './vocabulary';
+import { SEASON_WORD, YEAR } from './vocabulary';
 
 const SEASON_DIRECTORY = new RegExp(
   `(?:^|[ ([-])(?:${SEASON_WORD}[ -]?|s|^series )(\\d{1,4})(?![a-z\\d])|^(\\d{1,2})(?:st|nd|rd|th)? ${SEASON_WORD}`,
   'i',
 );
+/** "Open Season 2 (2008)" is a movie. */
+const MOVIE_DIRECTORY = new RegExp(`\\d \\(${YEAR}\\)$`);
+const DISC_DIRECTORY = /^(?:cd|dis[ck]) ?(\d{1,2})$/i;
 const SPECIALS_DIRECTORY = /^specials?$/i;
 
 /** Directories that sort a library or lay out a disc, and so name no title. */
@@ -22,7 +25,17 @@ const GENERIC_DIRECTORY =
 function readSeasonNumber({ text }) {
   if (SPECIALS_DIRECTORY.test(text)) return 0;
   const match = SEASON_DIRECTORY.exec(text);
-  return match && Number(match[1] ?? match[2]);
+  if (!match || (match.index > 0 && MOVIE_DIRECTORY.test(text))) return null;
+  return Number(match[1] ?? match[2]);
+}
+
+/**
+ * @param {string[]} directoryNames
+ * @returns {number|null} The part that a directory such as "CD2" holds.
+ */
+export function readDiscNumber(directoryNames) {
+  const match = DISC_DIRECTORY.exec(directoryNames.at(-1) ?? '');
+  return match && Number(match[1]);
 }
 
 /**

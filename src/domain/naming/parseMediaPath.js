@@ -2,16 +2,18 @@ import { EPISODE_RULES, EXPLICIT_EPISODE_RULES } from './episodeRules';
 import { findExtra } from './findExtra';
 import { isCameraClipName } from './isCameraClipName';
 import { normalizeName } from './normalizeName';
-import { parseDirectories } from './parseDirectories';
+import { parseDirectories, readDiscNumber } from './parseDirectories';
 import { parseEpisode } from './parseEpisode';
 import { parseMovie } from './parseMovie';
 import { parseSegment } from './parseSegment';
 
 const EXTENSION = /\.(?:[a-z][a-z\d]{1,3}|3g[p2])$/i;
+const NAME_WITH_PART = /^(.+) (?:part|pt) (\d)$/i;
 
 /** File names that disc rippers and release tools choose, which say nothing about the title. */
-const GENERIC_FILE_NAME =
-  /^(?:|movie|film|video|main|\w*_t\d\d|title ?\d*|vts[\d_]+|\d{5}|[\da-f]{16,}|[a-z\d]+-[a-z\d.-]+)$/;
+const GENERIC_FILE_NAME = /^(?:|movie|film|video|main|\w*_t\d\d|title ?\d*|vts[\d_]+|\d{5}|[\da-f]{16,})$/;
+/** A release group's abbreviation of a title: "grp-papmoo". */
+const ABBREVIATED_FILE_NAME = /^[a-z\d]+-[a-z\d.-]+$/;
 
 /**
  * @typedef {object} ParsedMediaPath
@@ -45,10 +47,14 @@ function completeEpisode(episode, { series }) {
 function completeMovie(movie, file, { parent }) {
   if (!parent || movie.year) return movie;
   const directoryMovie = parseMovie(parent);
+  const [, stackName, partNumber] = NAME_WITH_PART.exec(movie.name) ?? [];
+  if (stackName && directoryMovie.year && isSameName(stackName, directoryMovie.name)) {
+    return { ...directoryMovie, partNumber: Number(partNumber) };
+  }
   const isNamedByDirectory =
     !movie.name ||
     isSameName(movie.name, directoryMovie.name) ||
-    (directoryMovie.year && isGenericFileName(file, parent));
+    ((directoryMovie.year || parent.hasTags) && isGenericFileName(file, parent));
   if (!isNamedByDirectory) return movie;
   return {
     ...directoryMovie,
@@ -58,16 +64,24 @@ function completeMovie(movie, file, { parent }) {
 }
 
 function isGenericFileName(file, parent) {
-  return GENERIC_FILE_NAME.test(file.source.toLowerCase()) || (parent.hasTags && !file.hasTags);
+  if (GENERIC_FILE_NAME.test(file.source.toLowerCase())) return true;
+  return parent.hasTags && ABBREVIATED_FILE_NAME.test(file.source);
+}
+
+/** A release directory can hold one episode under a meaningless file name. */
+function parseEpisodeDirectory({ parent }) {
+  return parent && parseEpisode(parent, parent.hasTags ? EPISODE_RULES : EXPLICIT_EPISODE_RULES, null);
 }
 
 function parseTitle(baseName, directoryNames) {
   const file = parseSegment(baseName);
   const directories = parseDirectories(directoryNames);
   const episode =
-    parseEpisode(file, EPISODE_RULES, directories.seasonNumber) ??
-    (directories.parent && parseEpisode(directories.parent, EXPLICIT_EPISODE_RULES, null));
-  return episode ? completeEpisode(episode, directories) : completeMovie(parseMovie(file), file, directories);
+    parseEpisode(file, EPISODE_RULES, directories.seasonNumber) ?? parseEpisodeDirectory(directories);
+  if (episode) return completeEpisode(episode, directories);
+
+  const movie = completeMovie(parseMovie(file), file, directories);
+  return { ...movie, partNumber: movie.partNumber ?? readDiscNumber(directoryNames) };
 }
 
 /** An extra belongs to the title of its directory, unless its own name gives a title and year. */

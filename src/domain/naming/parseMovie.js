@@ -34,8 +34,8 @@ function findEdition(text) {
 
 /** In a release name, a second title in parentheses and language tags follow the name. */
 function trimReleaseName(text, isEndedByYear) {
-  const name = text.replace(TRAILING_PARENTHESES, '');
-  return isEndedByYear ? name : name.replace(TRAILING_TAGS, '');
+  const name = isEndedByYear ? text : text.replace(TRAILING_TAGS, '');
+  return name.replace(TRAILING_PARENTHESES, '');
 }
 
 /**

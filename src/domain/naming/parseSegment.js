@@ -1,18 +1,19 @@
-import { RELEASE_TAG } from './vocabulary';
+import { LANGUAGE_TAG, RELEASE_TAG } from './vocabulary';
 
 /** The limit of common file systems. It also bounds the work of every pattern. */
 const MAX_SEGMENT_LENGTH = 255;
 
 const SITE_PREFIX = /^(?:www\.[\w.-]+ +-|\([\w.-]+\.(?:com|net|org)\)) */i;
-const GROUP_PREFIX = /^\[[^\]]*\][ ._-]*(?=[^ ._(-])(?!\d{4}\b[ .]\d{3,4}p)/;
+const LANGUAGE_PREFIX = new RegExp(`^(?=[a-z]{3}[ ._])${LANGUAGE_TAG}[ ._]-[ ._](?=[a-z]{2})`, 'i');
+const GROUP_PREFIX = /^\[[^\]]*\][ ._-]*(?:\[[^\]]*\][ ._](?=[a-z]))?(?=[^ ._(-])(?!\d{4}\b[ .]\d{3,4}p)/i;
 const WORD_SEPARATORS = /[._]/g;
-const FIRST_RELEASE_TAG = new RegExp(`[ ([{-]${RELEASE_TAG}(?![a-z\\d])`, 'i');
+const FIRST_RELEASE_TAG = new RegExp(`[ ([{-]${RELEASE_TAG}(?=x26|[^a-z\\d]|$)`, 'i');
 const EDGE_PUNCTUATION = /^[ ,:)\]–-]+|[ ,:([{–-]+$/g;
 const DOTS_OUTSIDE_DECIMALS = /(?<!\b\d)\.|\.(?!\d\b)/g;
 
 /**
  * @typedef {object} Segment A directory name, or a file name without its extension.
- * @property {string} source The name without a leading site or release group.
+ * @property {string} source The name without a leading site, language or release group.
  * @property {string} text `source` with spaces for dots and underscores, at the same indexes.
  * @property {boolean} hasGroup Whether the name began with a release group: "[Group] Name".
  * @property {number} tagIndex The index of the first release tag, or the length of `text`.
@@ -28,7 +29,8 @@ export function parseSegment(name) {
     .slice(0, MAX_SEGMENT_LENGTH)
     .replaceAll('【', '[')
     .replaceAll('】', ']')
-    .replace(SITE_PREFIX, '');
+    .replace(SITE_PREFIX, '')
+    .replace(LANGUAGE_PREFIX, '');
   const source = unprefixed.replace(GROUP_PREFIX, '');
   const text = source.replace(WORD_SEPARATORS, ' ');
   const tagIndex = text.search(FIRST_RELEASE_TAG);
