@@ -1,0 +1,3 @@
+import { compileSources } from './compile-sources.js';
+
+await compileSources({ isIncremental: false });
