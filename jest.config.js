@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'layerr',
   'hot-patcher',
   'url-join',
+  'iso-639-2',
 ];
 
 /** Packages that ship untransformed React Native source. */

@@ -1,0 +1,44 @@
+const { execFileSync } = require('node:child_process');
+
+const { defineConfig } = require('@playwright/test');
+
+const BASE_URL = 'http://localhost:8081';
+
+function findChromium() {
+  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
+}
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  // The first page load waits for Metro to build the bundle.
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
+    },
+  },
+  projects: [
+    { name: 'flows', testMatch: 'flows/*.spec.js' },
+    { name: 'accessibility', testMatch: 'accessibility.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.js', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: {
+    command: 'npm run dev:app -- --port 8081',
+    url: `${BASE_URL}/status`,
+    reuseExistingServer: true,
+    timeout: 120_000,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  },
+});

@@ -1,0 +1,84 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../hooks/useLayout';
+import { useSettings } from '../hooks/useSettings';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useTheme } from '../theme';
+import { AppOverlays } from './AppOverlays';
+import { navigationRef } from './navigationRef';
+import { STACK_ROUTES } from './routes';
+import { SideRail } from './SideRail';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function RailFrame({ children }) {
+  const { hasRail } = useLayout();
+  const hasOnboarded = useSettings((settings) => settings.hasOnboarded);
+  const isRailVisible = hasRail && hasOnboarded;
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 flex-row"
+      style={{ paddingLeft: isRailVisible ? 0 : insets.left, paddingRight: insets.right }}
+    >
+      {isRailVisible ? <SideRail /> : null}
+      <View className="flex-1 overflow-hidden">{children}</View>
+    </View>
+  );
+}
+
+const renderRailFrame = ({ children }) => <RailFrame>{children}</RailFrame>;
+
+/** Makes `navigate('Tabs')` return to the existing tabs; by default it pushes a second set. */
+function extendStackRouter(stackRouter) {
+  return {
+    getStateForAction(state, action, options) {
+      const isTabsNavigation = action.type === 'NAVIGATE' && action.payload.name === 'Tabs';
+      const routedAction = isTabsNavigation
+        ? { ...action, payload: { ...action.payload, pop: true } }
+        : action;
+      return stackRouter.getStateForAction(state, routedAction, options);
+    },
+  };
+}
+
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background, primary: colors.accent },
+  };
+}
+
+/** The root stack: Onboarding until it is finished, then the tabs and the screens above them. */
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const { hasRail } = useLayout();
+  const hasOnboarded = useSettings((settings) => settings.hasOnboarded);
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      {/* Each screen draws its own rail, which a fade keeps still. */}
+      <Stack.Navigator
+        UNSTABLE_router={extendStackRouter}
+        screenOptions={{ headerShown: false, animation: hasRail ? 'fade' : 'default' }}
+      >
+        {hasOnboarded ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} layout={renderRailFrame} />
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {STACK_ROUTES.map(({ isImmersive, ...route }) => (
+          <Stack.Screen key={route.name} layout={isImmersive ? undefined : renderRailFrame} {...route} />
+        ))}
+      </Stack.Navigator>
+      <AppOverlays />
+    </NavigationContainer>
+  );
+}

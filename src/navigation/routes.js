@@ -1,0 +1,12 @@
+import { libraryRoutes } from '../screens/library/libraryRoutes';
+
+/**
+ * @typedef {object} StackRoute
+ * @property {string} name
+ * @property {import('react').ComponentType} component
+ * @property {import('@react-navigation/native-stack').NativeStackNavigationOptions} [options]
+ * @property {boolean} [isImmersive] Fills the window, with no side rail or side insets.
+ */
+
+/** @type {StackRoute[]} Every screen that is pushed above the tabs. */
+export const STACK_ROUTES = [...libraryRoutes];

@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export function OnboardingScreen() {
+  return <Screen isTab title="Onboarding" />;
+}
