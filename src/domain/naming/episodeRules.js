@@ -9,7 +9,7 @@ const SEASON = `(?:${SEASON_WORD} ?|s)(?<season>\\d{1,2})`;
 const ORDINAL_SEASON = `(?<season>\\d{1,2})(?:st|nd|rd|th|-?й|-?го| ) ${SEASON_WORD}`;
 const MONTH = '(?<month>0[1-9]|1[0-2])';
 const DAY = '(?<day>0[1-9]|[12]\\d|3[01])';
-const COMPACT = `(?!${YEAR}|${FRAME_HEIGHT})(?<season>\\d{1,2})(?<episode>\\d\\d)`;
+const COMPACT = `(?!${YEAR}|${FRAME_HEIGHT})(?<season>\\d{1,2})(?!00)(?<episode>\\d\\d)`;
 const CHECKSUM_SUFFIX = /\[[\da-f]{8}\]$/i;
 
 const createPattern = (source) => new RegExp(source, 'i');
@@ -26,6 +26,7 @@ const isFansub = (segment) => segment.hasGroup || CHECKSUM_SUFFIX.test(segment.t
  * @property {(segment: import('./parseSegment').Segment, directorySeason: number|null) => boolean} [isApplicable]
  * @property {boolean} [isBeforeTags] Whether numbers among the release tags are ignored.
  * @property {boolean} [isBeforeName] Whether the series name follows the match instead.
+ * @property {boolean} [isLiteral] Whether "205" in season 2 is episode 205, not episode 5.
  * @property {number} [defaultSeason]
  */
 
@@ -33,6 +34,7 @@ const isFansub = (segment) => segment.hasGroup || CHECKSUM_SUFFIX.test(segment.t
 export const EXPLICIT_EPISODE_RULES = [
   {
     name: 'Season and episode: S01E02',
+    isLiteral: true,
     pattern: createPattern(
       '(?:(?<![a-z\\d])[st]|s(?=\\d\\de\\d\\d))(?<season>\\d{1,4})[ -]{0,3}(?:x?e|x(?!26[45])|ep ?)(?<episode>\\d{1,5})',
     ),
@@ -92,6 +94,9 @@ export const EPISODE_RULES = [
   {
     name: 'Episode without a season: E05',
     pattern: createPattern(`(?:^|[ (-]|\\[(?=e\\d+\\]))ep?(?<episode>\\d{2,4})(?=e\\d|${END})`),
+    // "E63" in a plain name is more often a product than an episode.
+    isApplicable: (segment, directorySeason) =>
+      isBroadcast(segment, directorySeason) || /\be(?:p|0|\d+(?: -|$))/i.test(segment.text),
     defaultSeason: 1,
   },
   {

@@ -22,7 +22,8 @@ const TYPES_BY_SUFFIX = new Map(EXTRA_TYPES.map((entry) => [entry.suffix, entry]
 const TYPES_BY_DIRECTORY = new Map(
   EXTRA_TYPES.flatMap((entry) => entry.directories.map((name) => [name, entry])),
 );
-const SUFFIX = /(?:^|- ?|[._](?=sample|trailer))([a-z]+) ?\d?$/i;
+/** "S01E05 - Trailer" and "S01E05.The.Sample" are episode names, so the separators are strict. */
+const SUFFIX = /(?:^|-|(?<=\)) - |[._](?=sample|trailer))([A-Za-z]+) ?\d?$/;
 const TITLE_YEAR = new RegExp(`\\(${YEAR}\\)|\\.${YEAR}\\.`);
 
 function findExtraByDirectory(baseName, directoryNames) {

@@ -7,7 +7,7 @@ const MAX_EPISODES_PER_FILE = 12;
 const NEXT_EPISODE =
   /^(?:v\d)?(?:(?:[ &+-]{0,3}| (?:and|to) )(?:s\d{1,4} ?e|\d{1,2}x|ep?|x(?!26[45]))|[&+-]| - (?=\d\d(?:v\d)?(?: - |$)))(\d{1,4})(?![\dpi]|[ -]?bit| \dch)/i;
 const SERIES_NAME_END = new RegExp(
-  `[ ([-](?:${SEASON_WORD} ?\\d|\\d\\w\\w ${SEASON_WORD}|s\\d\\d?\\b)|. ?\\[| - \\d{2,4}(?: \\d|v\\d)?[ (-]*$| \\d{2,4}-\\d{2,4}[ -]+$`,
+  `[ ([-](?:${SEASON_WORD} ?\\d|\\d\\w\\w ${SEASON_WORD}|s\\d\\d?\\b)|. ?[[{]| - \\d{2,4}(?: \\d|v\\d)?[ (-]*$| \\d{2,4}-\\d{2,4}[ -]+$`,
   'i',
 );
 const SERIES_YEAR = new RegExp(`[ ([]+(${YEAR})(?:-(?:${YEAR})?)?(?:[)\\]].*|[ ([-]*)$`);
@@ -89,7 +89,9 @@ function readMatch(segment, match, rule, directorySeason) {
       ? { name: followingName?.split(' - ')[0] }
       : { ...parseSeriesName(segment, match.index), episodeName: followingName }),
     seasonNumber,
-    episodeNumbers: episodeNumbers.map((number) => removeSeasonDigit(number, seasonNumber)),
+    episodeNumbers: rule.isLiteral
+      ? episodeNumbers
+      : episodeNumbers.map((number) => removeSeasonDigit(number, seasonNumber)),
     airDate: year ? `${year}-${month}-${day}` : null,
   };
 }

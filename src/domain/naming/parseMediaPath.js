@@ -32,6 +32,7 @@ const ABBREVIATED_FILE_NAME = /^[a-z\d]+-[a-z\d.-]+$/;
  */
 
 const isSameName = (left, right) => normalizeName(left) === normalizeName(right);
+const isReleaseDirectory = ({ hasTags, source }) => hasTags && !source.includes(' ');
 
 function completeEpisode(episode, { series }) {
   if (!series?.name) return episode;
@@ -54,7 +55,7 @@ function completeMovie(movie, file, { parent }) {
   const isNamedByDirectory =
     !movie.name ||
     isSameName(movie.name, directoryMovie.name) ||
-    ((directoryMovie.year || parent.hasTags) && isGenericFileName(file, parent));
+    ((directoryMovie.year || isReleaseDirectory(parent)) && isGenericFileName(file, parent));
   if (!isNamedByDirectory) return movie;
   return {
     ...directoryMovie,
@@ -65,7 +66,7 @@ function completeMovie(movie, file, { parent }) {
 
 function isGenericFileName(file, parent) {
   if (GENERIC_FILE_NAME.test(file.source.toLowerCase())) return true;
-  return parent.hasTags && ABBREVIATED_FILE_NAME.test(file.source);
+  return isReleaseDirectory(parent) && ABBREVIATED_FILE_NAME.test(file.source);
 }
 
 /** A release directory can hold one episode under a meaningless file name. */

@@ -28,6 +28,9 @@ describe('episodes', () => {
     ['Neon Monsoon Folge 12.mkv', 'Neon Monsoon', null, [12]],
     ['Wild.Coasts.3.of.6.720p.mkv', 'Wild Coasts', null, [3]],
     ['雨の港 第5話.mp4', '雨の港', null, [5]],
+    ['Copper Street S03E307.mkv', 'Copper Street', 3, [307]],
+    ['Copper Street S03E07 - Trailer.mkv', 'Copper Street', 3, [7]],
+    ['Copper Street {tvdb-12}/Season 3/S03E07.mkv', 'Copper Street', 3, [7]],
     ['Extras/Extras S01E03.mkv', 'Extras', 1, [3]],
   ])('parses %s', (path, name, seasonNumber, episodeNumbers) => {
     expect(parseMediaPath(path)).toMatchObject({
@@ -78,6 +81,8 @@ describe('movies', () => {
     ['[REC] (2007).mkv', '[REC]', 2007],
     ['The Final Cut (2004).mkv', 'The Final Cut', 2004],
     ['the-long-short.mkv', 'the-long-short', null],
+    ['Coupe E46 repair.mp4', 'Coupe E46 repair', null],
+    ['Movies 1080p/low-tide.mkv', 'low-tide', null],
     ['Shorts/Fox.mkv', 'Fox', null],
     ['sample.mp4', 'sample', null],
     ['Italy (2019)/Beach.mp4', 'Beach', null],
