@@ -24,7 +24,7 @@ export function Chip({ label, icon, isSelected, onPress, onRemove, ...touchableP
       {...touchableProps}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1 ${isSelected ? 'bg-accent' : 'bg-raised'}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1 ${isSelected ? 'border-accent bg-accent' : 'border-border/70 bg-raised'}`}
       >
         {icon ? <Icon icon={icon} size={16} color={color} /> : null}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">

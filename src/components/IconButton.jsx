@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  raised: { className: 'bg-foreground/10', color: 'foreground' },
+  raised: { className: 'border border-border/60 bg-raised', color: 'foreground' },
   overlay: { className: 'border border-white/15 bg-black/50', color: 'white' },
   accent: { className: 'bg-accent', color: 'white' },
   plain: { className: '', color: 'muted' },

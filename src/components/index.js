@@ -1,4 +1,5 @@
 export { useToast } from '../hooks/useToast';
+export { AccentGlow } from './AccentGlow';
 export { ActionSheet } from './ActionSheet';
 export { Artwork } from './Artwork';
 export { Avatar } from './Avatar';

@@ -1,0 +1,7 @@
+import { createUploadDevAdapters } from './upload/createUploadDevAdapters';
+
+/**
+ * Each factory takes `{ adapters, controls, isBrowser }` and returns adapters that are merged over
+ * `adapters`, in this order.
+ */
+export const DEV_ADAPTER_FACTORIES = [createUploadDevAdapters];

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { ListGroup, ListRow } from '../../components';
+import { NeedsMatchRow } from './NeedsMatchRow';
+
+/** The account and its plan, at the top of More. */
+export function MoreAccount() {
+  return <></>;
+}
+
+/** MoreTiles after Watchlist and Liked. */
+export function MoreTiles() {
+  return <></>;
+}
+
+/** The rows of More: tools first (Downloads, Needs a match, Devices), then the app's own pages. */
+export function MoreRows() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <ListGroup>
+        <NeedsMatchRow />
+      </ListGroup>
+      <ListGroup>
+        <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
+      </ListGroup>
+    </>
+  );
+}
