@@ -1,0 +1,64 @@
+import { createAccountServices } from './account/createAccountServices';
+import { runInBackground } from './backgroundTasks';
+import { createLibraryServices } from './library/createLibraryServices';
+import { createLocalServerServices } from './localServer/createLocalServerServices';
+import { createMetadataServices } from './metadata/createMetadataServices';
+
+/** Each takes the adapters and the services of those before it. */
+const FEATURE_FACTORIES = [
+  createLibraryServices,
+  createMetadataServices,
+  createAccountServices,
+  createLocalServerServices,
+];
+
+/**
+ * Wires the app together, without any I/O. A service may have three hooks: `load` runs once the database is open,
+ * `start` after the first frame, and `stop` at teardown.
+ *
+ * @param {import('./adapters').CoreAdapters} adapters With those of each feature.
+ */
+export function createServices(adapters) {
+  const features = {};
+  for (const createFeature of FEATURE_FACTORIES)
+    Object.assign(features, createFeature({ ...adapters, ...features }));
+  const allServices = Object.values(features);
+  const { database } = features;
+  const { platformName, clock, appState, filePicker, keepAwake, systemSettings } = adapters;
+  let isStarted = false;
+
+  /** Rejects with `databaseKeyMissing`, `databaseTooNew` or `databaseUnreadable`. */
+  async function openLibrary() {
+    await database.open();
+    for (const service of allServices) await service.load?.();
+  }
+
+  return {
+    ...features,
+    platformName,
+    clock,
+    appState,
+    filePicker,
+    keepAwake,
+    systemSettings,
+    openLibrary,
+
+    /** Sets the database aside and opens an empty one. Imported videos return to the library at `start`. */
+    async resetLibrary() {
+      await database.setAside();
+      await openLibrary();
+    },
+
+    start() {
+      if (isStarted) return;
+      isStarted = true;
+      for (const service of allServices) runInBackground(Promise.resolve(service.start?.()));
+    },
+
+    async stop() {
+      isStarted = false;
+      for (const service of [...allServices].reverse()) await service.stop?.();
+      await database.close();
+    },
+  };
+}

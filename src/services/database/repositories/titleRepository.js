@@ -1,0 +1,56 @@
+import { defineTable, JSON_VALUES } from '../defineTable';
+
+export const titlesTable = defineTable('titles', {
+  jsonFields: [
+    'sourceIds',
+    'resume',
+    'dismissedResume',
+    'format',
+    'genres',
+    'directors',
+    'studios',
+    'countries',
+    'castMembers',
+  ],
+});
+
+export const insertTitle = titlesTable.insert;
+export const updateTitle = titlesTable.update;
+
+export function findTitle(executor, titleId) {
+  return titlesTable.selectOne(executor, 'SELECT * FROM titles WHERE id = ?', [titleId]);
+}
+
+/** Returns the fields that linking, matching and summarising need. */
+export function listTitleHeaders(executor, titleIds) {
+  return titlesTable.selectAll(
+    executor,
+    `SELECT id, kind, name, year, parsed_name, parsed_year, match_state, dismissed_resume
+     FROM titles WHERE id IN ${JSON_VALUES}`,
+    [JSON.stringify(titleIds)],
+  );
+}
+
+export async function findTitleHeader(executor, titleId) {
+  return (await listTitleHeaders(executor, [titleId]))[0] ?? null;
+}
+
+export async function listWatchedTitleIds(executor) {
+  const rows = await executor.all('SELECT id FROM titles WHERE last_watched_at IS NOT NULL');
+  return rows.map(({ id }) => id);
+}
+
+export function incrementCatalogRevisions(executor, titleIds) {
+  return executor.run(
+    `UPDATE titles SET catalog_revision = catalog_revision + 1 WHERE id IN ${JSON_VALUES}`,
+    [JSON.stringify(titleIds)],
+  );
+}
+
+export function dismissTitle(executor, titleId) {
+  return executor.run('UPDATE titles SET dismissed_resume = resume WHERE id = ?', [titleId]);
+}
+
+export function deleteTitle(executor, titleId) {
+  return executor.run('DELETE FROM titles WHERE id = ?', [titleId]);
+}

@@ -1,0 +1,129 @@
+import { findMatch } from '../../domain/library/matching';
+import { createSingleFlight, runInBackground } from '../backgroundTasks';
+import {
+  deleteLookup,
+  listLookups,
+  loadMetadataLayers,
+  queueProviderLookupsOfAllTitles,
+} from '../database/repositories/metadataRepository';
+import { findTitleHeader, listTitleHeaders } from '../database/repositories/titleRepository';
+
+const BATCH_SIZE = 25;
+const RETRY_DELAY_MS = 60_000;
+
+/** After these failures a lookup stays queued. */
+const TEMPORARY_ERROR_CODES = ['unreachable', 'authExpired', 'needsConnection', 'sourcePaused'];
+
+/** Works through the stored queue of metadata lookups, which therefore survives being offline and a restart. */
+export function createLookupService({
+  database,
+  metadataProvider,
+  localMetadataProvider,
+  metadataWriter,
+  connectivity,
+  settings,
+  changes,
+}) {
+  let unsubscribers = [];
+  let retryTimer = null;
+
+  async function searchMetadata({ title, language }) {
+    const query = { ...title, name: title.parsedName, year: title.parsedYear };
+    const match = findMatch(
+      query,
+      await metadataProvider.searchTitles({ text: query.name, kind: title.kind, language }),
+    );
+    return match && metadataProvider.getMetadata({ title, providerId: match.providerId, language });
+  }
+
+  /** Resolves to `{ lookup, metadata }`, or to null if the lookup has to wait. */
+  async function fetchMetadata(lookup, title, getMetadata) {
+    try {
+      return {
+        lookup,
+        metadata: await getMetadata({ title, language: settings.store.getState().metadataLanguage }),
+      };
+    } catch (error) {
+      if (TEMPORARY_ERROR_CODES.includes(error.code)) return null;
+      throw error;
+    }
+  }
+
+  async function storeResults(transaction, origin, results) {
+    const writes = [];
+    for (const { lookup, metadata } of results) {
+      await deleteLookup(transaction, lookup.id);
+      // The title may have been deleted or merged during the lookup.
+      if (!(await findTitleHeader(transaction, lookup.titleId))) continue;
+      const isEmpty =
+        origin === 'local' &&
+        !metadata &&
+        Object.keys(await loadMetadataLayers(transaction, lookup.titleId)).length === 0;
+      if (!isEmpty)
+        writes.push(
+          await metadataWriter.writeLayer(transaction, { titleId: lookup.titleId, origin, metadata }),
+        );
+    }
+    return writes;
+  }
+
+  /** Resolves to true if a lookup has to wait. */
+  async function processQueue(origin, getMetadata) {
+    let hasWaitingLookups = false;
+    let lookups = await listLookups(database, { origin, afterId: 0, limit: BATCH_SIZE });
+    while (lookups.length > 0) {
+      const titles = await listTitleHeaders(
+        database,
+        lookups.map(({ titleId }) => titleId),
+      );
+      const results = [];
+      for (const lookup of lookups) {
+        const title = titles.find(({ id }) => id === lookup.titleId);
+        const result = title && (await fetchMetadata(lookup, title, getMetadata));
+        if (result) results.push(result);
+        else hasWaitingLookups = true;
+      }
+      await metadataWriter.commitWrites((transaction) => storeResults(transaction, origin, results));
+      // One outage holds up all lookups of a searchable provider.
+      if (origin === 'provider' && results.length === 0) break;
+      lookups = await listLookups(database, { origin, afterId: lookups.at(-1).id, limit: BATCH_SIZE });
+    }
+    return hasWaitingLookups;
+  }
+
+  const processLookups = createSingleFlight(async () => {
+    clearTimeout(retryTimer);
+    const isLocalWaiting =
+      localMetadataProvider && (await processQueue('local', localMetadataProvider.getMetadata));
+    const canSearch = metadataProvider && connectivity.store.getState().isInternetReachable;
+    const isSearchWaiting = canSearch && (await processQueue('provider', searchMetadata));
+    if ((isLocalWaiting || isSearchWaiting) && unsubscribers.length > 0)
+      retryTimer = setTimeout(requestLookups, RETRY_DELAY_MS);
+  });
+
+  function requestLookups() {
+    runInBackground(processLookups());
+  }
+
+  return {
+    /** Resolves once every queued lookup has been tried. */
+    processLookups,
+
+    start() {
+      unsubscribers = [
+        changes.subscribe((topic) => topic === 'lookups' && requestLookups()),
+        connectivity.store.subscribe(requestLookups),
+        settings.watch('metadataLanguage', () => {
+          if (metadataProvider)
+            runInBackground(queueProviderLookupsOfAllTitles(database).then(processLookups));
+        }),
+      ];
+      requestLookups();
+    },
+
+    stop() {
+      for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+      clearTimeout(retryTimer);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+/**
+ * Read-only access to one type of storage. Paths are decoded, separated by `/` and relative to the top of the
+ * storage, which is `''`. A failure is an AppError with the code `authExpired`, `unreachable` or `notFound`.
+ *
+ * @typedef {object} SourceProvider
+ * @property {string} type Stored with each source, so it never changes.
+ * @property {string} displayName
+ * @property {'device' | 'cloud' | 'server'} category
+ * @property {(input: object) => Promise<SourceAuthorization | null>} authorizeSource Null if the viewer cancels.
+ * @property {(connection: SourceConnection, path: string, options?: ListOptions) => Promise<DirectoryPage>} listDirectory
+ * @property {(connection: SourceConnection, path: string, offset: number, length: number, options?: { signal?: AbortSignal }) => Promise<Uint8Array>} readBytes
+ *   Short only at the end of the file.
+ * @property {(connection: SourceConnection, path: string) => Promise<StreamUrl>} getStreamUrl
+ */
+
+/**
+ * @typedef {object} SourceConnection
+ * @property {object} config Stored in the database.
+ * @property {object | null} credentials Stored in the secure store.
+ */
+
+/** @typedef {SourceConnection & { label: string }} SourceAuthorization */
+
+/** @typedef {{ cursor?: string | null, signal?: AbortSignal }} ListOptions */
+
+/** @typedef {{ entries: DirectoryEntry[], nextCursor: string | null }} DirectoryPage */
+
+/** @typedef {{ name: string, isDirectory: boolean, sizeBytes: number, modifiedAt: number }} DirectoryEntry */
+
+/** @typedef {{ url: string, headers?: object, credentials?: { username: string, password: string } }} StreamUrl */
+
+export {};
