@@ -34,6 +34,7 @@ module.exports = defineConfig([
     '**/dist/',
     '**/.expo/',
     'dev/public/',
+    'web/generated/',
     'test-results/',
     '**/*.d.ts',
   ]),
@@ -70,7 +71,20 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**', 'bench/**', 'plugins/**', 'scripts/**', '.ci/**'],
+    files: ['web/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: [
+      '**/*.config.js',
+      'web/*.mjs',
+      'dev/**',
+      'e2e/**',
+      'bench/**',
+      'plugins/**',
+      'scripts/**',
+      '.ci/**',
+    ],
     languageOptions: { globals: globals.node },
   },
 ]);

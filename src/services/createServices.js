@@ -3,6 +3,7 @@ import { runInBackground } from './backgroundTasks';
 import { createLibraryServices } from './library/createLibraryServices';
 import { createLocalServerServices } from './localServer/createLocalServerServices';
 import { createMetadataServices } from './metadata/createMetadataServices';
+import { createUploadServices } from './upload/createUploadServices';
 
 /** Each takes the adapters and the services of those before it. */
 const FEATURE_FACTORIES = [
@@ -10,6 +11,7 @@ const FEATURE_FACTORIES = [
   createMetadataServices,
   createAccountServices,
   createLocalServerServices,
+  createUploadServices,
 ];
 
 /**

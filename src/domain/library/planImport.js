@@ -19,13 +19,11 @@ function holdsOneTitle(videos) {
  * Picked files have no directory to tie `poster.jpg` or `English.srt` to their video. When they come with one title,
  * they are named after its first video: `Low Tide-poster.jpg`, `Low Tide.English.srt`, `Low Tide.tvshow.nfo`.
  */
-function attachSidecar(sidecar, videos) {
-  const isLoose =
-    getDirectoryPath(sidecar.path) === '' &&
-    !videos.some(({ path }) => isNamedAfterVideo(sidecar.path, path));
+function attachSidecar(sidecar, videos, isOneTitle) {
   const type = getFileType(sidecar.path);
-  const canAttach = type === 'subtitle' ? videos.length === 1 : holdsOneTitle(videos);
-  if (!type || !isLoose || !canAttach) return sidecar;
+  const canAttach = type === 'subtitle' ? videos.length === 1 : isOneTitle;
+  if (!type || !canAttach || getDirectoryPath(sidecar.path) !== '') return sidecar;
+  if (videos.some(({ path }) => isNamedAfterVideo(sidecar.path, path))) return sidecar;
 
   const isMovieNfo = type === 'nfo' && getStem(sidecar.path).toLowerCase() !== 'tvshow';
   const suffix = isMovieNfo
@@ -44,10 +42,12 @@ export function planImport(files) {
     file,
     rejectionCode: getRejectionCode(file.path),
   }));
-  const videoSteps = steps.filter(
-    ({ file, rejectionCode }) => !rejectionCode && getFileType(file.path) === 'video',
-  );
+  const isVideoStep = ({ file, rejectionCode }) => !rejectionCode && getFileType(file.path) === 'video';
+  const videoSteps = steps.filter(isVideoStep);
   const videos = videoSteps.map(({ file }) => file);
-  const otherSteps = steps.filter((step) => !videoSteps.includes(step));
-  return [...videoSteps, ...otherSteps.map((step) => ({ ...step, file: attachSidecar(step.file, videos) }))];
+  const isOneTitle = holdsOneTitle(videos);
+  const otherSteps = steps
+    .filter((step) => !isVideoStep(step))
+    .map((step) => ({ ...step, file: attachSidecar(step.file, videos, isOneTitle) }));
+  return [...videoSteps, ...otherSteps];
 }
