@@ -3,9 +3,10 @@ import { createCoreTestAdapters } from './adapters/createCoreTestAdapters';
 import { addCleanup } from './cleanup';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createLocalServerTestAdapters } from './localServer/createLocalServerTestAdapters';
+import { createPlaybackTestAdapters } from './playback/createPlaybackTestAdapters';
 
 /** Each takes the adapters of those before it. */
-const FEATURE_FACTORIES = [createLocalServerTestAdapters];
+const FEATURE_FACTORIES = [createLocalServerTestAdapters, createPlaybackTestAdapters];
 
 /** Returns the adapters of one device with empty storage. `rootDirectory` is the app's private directory. */
 export function createTestAdapters(overrides = {}) {

@@ -3,6 +3,7 @@ import { runInBackground } from './backgroundTasks';
 import { createLibraryServices } from './library/createLibraryServices';
 import { createLocalServerServices } from './localServer/createLocalServerServices';
 import { createMetadataServices } from './metadata/createMetadataServices';
+import { createPlaybackServices } from './playback/createPlaybackServices';
 import { createUploadServices } from './upload/createUploadServices';
 
 /** Each takes the adapters and the services of those before it. */
@@ -12,6 +13,7 @@ const FEATURE_FACTORIES = [
   createAccountServices,
   createLocalServerServices,
   createUploadServices,
+  createPlaybackServices,
 ];
 
 /**
