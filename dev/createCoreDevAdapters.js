@@ -45,12 +45,24 @@ function createSwitchedFilePicker(filePicker, controls) {
   return Object.fromEntries(Object.entries(filePicker).map(([name, pick]) => [name, guardPicker(pick)]));
 }
 
+function addTierActions(controls) {
+  const actions = [
+    { id: 'setFreeTier', label: 'Switch to Free', tier: 'free' },
+    { id: 'setProTier', label: 'Switch to Pro', tier: 'pro' },
+  ];
+  for (const { id, label, tier } of actions) {
+    const entitlement = { tier, expiresAt: null, familyShared: false, trialUsed: false };
+    controls.addAction({ id, label, run: (services) => services.entitlement.accept(entitlement) });
+  }
+}
+
 /** Adds the fake MetadataProvider, and failure switches to the network, the pickers and the disk. */
 export function createCoreDevAdapters({ adapters, controls }) {
   const { fileSystem } = adapters;
   const network = createSwitchedNetwork(adapters.network, controls);
   controls.addSwitch({ id: 'metadataUnreachable', label: 'Metadata unreachable' });
   controls.addSwitch({ id: 'diskFull', label: 'Storage full' });
+  addTierActions(controls);
   return {
     network,
     filePicker: createSwitchedFilePicker(adapters.filePicker, controls),

@@ -32,6 +32,7 @@ function createStandIns() {
     filePicker: createBrowserFilePicker(),
     keepAwake: { activate: async () => {}, deactivate: async () => {} },
     systemSettings: { open: async () => {} },
+    apiUrl: null,
     metadataProvider: null,
     sourceProviders: [],
   };

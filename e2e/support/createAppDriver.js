@@ -66,8 +66,11 @@ export async function createAppDriver(page) {
 
     findTitleId: (name) =>
       page.evaluate(async (titleName) => {
-        const titles = await window.kinora.services.library.listTitles({ limit: 1000 });
-        return titles.find((title) => title.name === titleName).id;
+        const { library } = window.kinora.services;
+        const lists = await Promise.all(
+          ['movie', 'series', 'video'].map((kind) => library.listTitles({ kind, limit: 1000 })),
+        );
+        return lists.flat().find((title) => title.name === titleName).id;
       }, name),
 
     /** Waits until images, layout and finite animations have settled. */

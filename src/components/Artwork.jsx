@@ -54,7 +54,7 @@ function Placeholder({ name, caption, width, height, hasName }) {
 /**
  * A decorative poster or still. Without a loadable `uri` it draws a gradient derived from `name`,
  * with the name on it unless `hasName` is false. `children` are drawn over it.
- * @param {{ uri?: string|null, name: string, caption?: string, shape?: 'poster'|'wide', width: number, height?: number, radius?: number, hasName?: boolean, children?: import('react').ReactNode }} props
+ * @param {{ uri?: string|null, name: string, caption?: string, shape?: 'poster'|'wide', width: number, height?: number, radius?: number, hasName?: boolean, imageStyle?: object, children?: import('react').ReactNode }} props
  */
 export function Artwork({
   uri,
@@ -65,6 +65,7 @@ export function Artwork({
   height = Math.round(width / ASPECT_RATIOS[shape]),
   radius = width < MIN_NAMED_WIDTH ? 8 : 12,
   hasName = true,
+  imageStyle,
   children,
 }) {
   const [failedUri, setFailedUri] = useState(null);
@@ -80,7 +81,7 @@ export function Artwork({
             contentFit="cover"
             transition={150}
             onError={() => setFailedUri(uri)}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, imageStyle]}
           />
         ) : (
           <Placeholder name={name} caption={caption} width={width} height={height} hasName={hasName} />

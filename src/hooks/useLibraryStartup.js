@@ -25,7 +25,7 @@ export function useLibraryStartup(services) {
 
   async function resetLibrary() {
     await services.resetLibrary();
-    await openLibrary();
+    setResult({ isOpen: true, error: null });
   }
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { uploadRoutes } from '../screens/upload/uploadRoutes';
 import { libraryRoutes } from '../screens/library/libraryRoutes';
 
 /**
@@ -9,4 +10,4 @@ import { libraryRoutes } from '../screens/library/libraryRoutes';
  */
 
 /** @type {StackRoute[]} Every screen that is pushed above the tabs. */
-export const STACK_ROUTES = [...libraryRoutes];
+export const STACK_ROUTES = [...libraryRoutes, ...uploadRoutes];

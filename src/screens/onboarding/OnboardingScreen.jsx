@@ -31,13 +31,13 @@ function PageDots({ pageCount, pageIndex }) {
 
 /** The paged introduction, ending with the privacy summary and the optional sign-in. */
 export function OnboardingScreen() {
-  const { settings, metadata } = useServices();
+  const { settings, fixMatch } = useServices();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, isLandscape } = useLayout();
   const isMotionReduced = useReducedMotion();
   const pager = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const pages = getOnboardingPages({ hasOnlineLookups: metadata.isSearchable });
+  const pages = getOnboardingPages({ hasOnlineLookups: fixMatch.canSearchOnline });
   const pageWidth = windowWidth - insets.left - insets.right;
   const isLastPage = pageIndex === pages.length - 1;
 
