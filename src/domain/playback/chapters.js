@@ -1,5 +1,8 @@
 /** @typedef {{ startSec: number, name: string | null }} Chapter Lists of chapters are ordered by `startSec`. */
 
+const SEGMENT_GAP_PT = 3;
+const MIN_SEGMENT_WIDTH_PT = 9;
+
 /** Whole names only: "Opening Night" is a scene, and "Introduction" is a lecture's content. */
 const INTRO_NAME_PATTERN =
   /^(?:\d+\W+)?(?:intro|op ?\d*|opening(?: (?:credits|titles?|theme|song|sequence))?|main titles?|title sequence)$/i;
@@ -21,7 +24,20 @@ export function findIntroEnd(chapters, positionSec) {
   return isIntro ? (chapters[chapterIndex + 1]?.startSec ?? null) : null;
 }
 
-/** Returns the chapter boundaries inside the file, as ratios of `durationSec`, for the seek bar. */
-export function getChapterRatios(chapters, durationSec) {
-  return chapters.map((chapter) => chapter.startSec / durationSec).filter((ratio) => ratio > 0 && ratio < 1);
+/**
+ * Divides a seek bar at the chapters. A chapter too short to draw joins the one before it.
+ *
+ * @returns {{ left: number, width: number }[]} In points.
+ */
+export function getChapterSegments({ chapters, durationSec, barWidth }) {
+  const starts = [0];
+  for (const chapter of chapters) {
+    const left = (chapter.startSec / durationSec) * barWidth;
+    if (left - starts.at(-1) >= MIN_SEGMENT_WIDTH_PT && barWidth - left >= MIN_SEGMENT_WIDTH_PT)
+      starts.push(left);
+  }
+  return starts.map((left, index) => {
+    const right = index === starts.length - 1 ? barWidth : starts[index + 1] - SEGMENT_GAP_PT;
+    return { left, width: right - left };
+  });
 }

@@ -9,11 +9,6 @@ const SCRUB_RANGE_SEC = 180;
 /** The share of the height that takes brightness or volume from 0 to 1. */
 const LEVEL_RANGE_RATIO = 0.6;
 
-/** Taps this close together are a double tap. */
-export const DOUBLE_TAP_INTERVAL_MS = 280;
-/** After a double tap has seeked, each further tap within this interval seeks again. */
-export const REPEAT_TAP_INTERVAL_MS = 700;
-
 /**
  * @typedef {object} GestureArea
  * @property {number} width

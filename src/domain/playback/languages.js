@@ -21,7 +21,7 @@ function buildLanguageIndex() {
 
 function findLanguage(tag) {
   languagesByKey ??= buildLanguageIndex();
-  return languagesByKey.get(tag?.trim().toLowerCase().split(/[-_]/)[0]);
+  return languagesByKey.get(tag?.trim().toLowerCase().split(/[-_,]/)[0]);
 }
 
 /** Returns "fr" for "fr", "fre", "fra", "fr-CA" and "French", and null when `tag` names no language. */
@@ -32,4 +32,18 @@ export function normalizeLanguage(tag) {
 /** Returns the English name of the language that `tag` names, or null. */
 export function getLanguageName(tag) {
   return findLanguage(tag)?.name ?? null;
+}
+
+const SUBTITLE_FLAG_PATTERN = /^(?:forced|sdh|cc|default|full|foreign)$/i;
+/** A word after a plain space belongs to the title. */
+const LAST_WORD_PATTERN = /(?:^|[_[(-] ?)([a-z]+)[\])]?$/i;
+const REGION_SUFFIX_PATTERN = /(?<=\b[a-z]{2})[-_][A-Za-z]{2,4}$/;
+
+/** Returns the language at the end of a subtitle file's name: "Low Tide.pt-BR.forced.srt", "2_English.srt". */
+export function getSubtitleFileLanguage(fileName) {
+  const parts = fileName.split('.').slice(0, -1);
+  const lastPart = parts.findLast((part) => !SUBTITLE_FLAG_PATTERN.test(part)) ?? '';
+  const word = lastPart.replace(REGION_SUFFIX_PATTERN, '').match(LAST_WORD_PATTERN)?.[1] ?? '';
+  // A capitalised short word ends a title ("Let.It.Be.srt"); a code is written in one case.
+  return /^[A-Z][a-z]{1,2}$/.test(word) ? null : normalizeLanguage(word);
 }

@@ -14,3 +14,8 @@ export function normalizeSpeed(speed) {
 export function formatSpeed(speed) {
   return `${speed}×`;
 }
+
+/** Returns the speed that the player runs at. */
+export function getEffectiveSpeed({ speed, isBoosted }) {
+  return isBoosted ? BOOST_SPEED : speed;
+}

@@ -1,3 +1,5 @@
+import { formatClock } from '../format';
+
 const END_TOLERANCE_SEC = 3;
 const END_TOLERANCE_RATIO = 0.02;
 
@@ -27,24 +29,7 @@ export function getCountdownSec({ positionSec, durationSec, speed }) {
   return remainingSec <= NEXT_EPISODE_COUNTDOWN_SEC ? remainingSec : null;
 }
 
-function splitSeconds(totalSec) {
-  const wholeSec = Math.max(0, Math.floor(totalSec));
-  return {
-    hours: Math.floor(wholeSec / 3600),
-    minutes: Math.floor(wholeSec / 60) % 60,
-    seconds: wholeSec % 60,
-  };
-}
-
-/** Formats seconds as "1:05" or "1:02:05". */
-export function formatTimecode(totalSec) {
-  const { hours, minutes, seconds } = splitSeconds(totalSec);
-  const paddedSeconds = String(seconds).padStart(2, '0');
-  if (hours === 0) return `${minutes}:${paddedSeconds}`;
-  return `${hours}:${String(minutes).padStart(2, '0')}:${paddedSeconds}`;
-}
-
 /** Formats an offset in seconds as "+0:30" or "−1:05". */
 export function formatOffset(offsetSec) {
-  return `${offsetSec < 0 ? '−' : '+'}${formatTimecode(Math.abs(offsetSec))}`;
+  return `${offsetSec < 0 ? '−' : '+'}${formatClock(Math.abs(offsetSec))}`;
 }

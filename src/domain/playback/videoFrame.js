@@ -10,6 +10,7 @@ export const ASPECT_MODES = [
 
 export const DEFAULT_ASPECT_RATIO = 16 / 9;
 
+const CONTENT_FITS = { fit: 'contain', fill: 'cover', stretch: 'fill', '16:9': 'fill', '4:3': 'fill' };
 const FORCED_ASPECT_RATIOS = { '16:9': 16 / 9, '4:3': 4 / 3 };
 /** In portrait the picture is centred above the middle, which leaves the lower part to the controls. */
 const PORTRAIT_CENTER_RATIO = 0.38;
@@ -27,14 +28,15 @@ export function fitSize(aspectRatio, bounds) {
  * @returns {Frame & { contentFit: 'contain' | 'cover' | 'fill' }}
  */
 export function computeVideoFrame({ aspectMode, aspectRatio, window }) {
-  if (aspectMode === 'fill' || aspectMode === 'stretch') {
-    const contentFit = aspectMode === 'fill' ? 'cover' : 'fill';
-    return { left: 0, top: 0, width: window.width, height: window.height, contentFit };
-  }
+  const contentFit = CONTENT_FITS[aspectMode];
+  const windowFrame = { left: 0, top: 0, width: window.width, height: window.height, contentFit };
+  if (aspectMode === 'fill' || aspectMode === 'stretch') return windowFrame;
+
   const { width, height } = fitSize(FORCED_ASPECT_RATIOS[aspectMode] ?? aspectRatio, window);
   const isRaised = window.height > window.width && height < window.height / 2;
+  // The engine knows the true shape of an anamorphic picture, so Fit leaves the letterboxing to it.
+  if (aspectMode === 'fit' && !isRaised) return windowFrame;
   const centerY = window.height * (isRaised ? PORTRAIT_CENTER_RATIO : 0.5);
-  const contentFit = aspectMode === 'fit' ? 'contain' : 'fill';
   return { left: (window.width - width) / 2, top: centerY - height / 2, width, height, contentFit };
 }
 

@@ -10,11 +10,4 @@ CREATE TABLE subtitle_delays (
   file_id TEXT PRIMARY KEY REFERENCES media_files (id) ON DELETE CASCADE,
   delay_sec REAL NOT NULL
 ) WITHOUT ROWID;
-
--- A picker grants access only once, so a picked subtitle file is kept as its parsed cues.
-CREATE TABLE picked_subtitles (
-  file_id TEXT PRIMARY KEY REFERENCES media_files (id) ON DELETE CASCADE,
-  name TEXT NOT NULL,
-  cues TEXT NOT NULL
-);
 `;

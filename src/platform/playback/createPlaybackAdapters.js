@@ -1,0 +1,21 @@
+import {
+  createAudioRoute,
+  createBrightness,
+  createOrientation,
+  createScreenReader,
+  createVolume,
+} from './createDeviceControls';
+import { createExpoVideoEngine } from './createExpoVideoEngine';
+import { createLibVlcEngine } from './createLibVlcEngine';
+
+/** The phone's players, and the device controls that the Player uses. */
+export function createPlaybackAdapters() {
+  return {
+    playerEngines: [createExpoVideoEngine(), createLibVlcEngine()],
+    brightness: createBrightness(),
+    volume: createVolume(),
+    orientation: createOrientation(),
+    audioRoute: createAudioRoute(),
+    screenReader: createScreenReader(),
+  };
+}

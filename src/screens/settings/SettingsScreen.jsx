@@ -1,0 +1,17 @@
+import { Screen } from '../../components';
+import { AppearanceSection } from './AppearanceSection';
+import { LanguageSection } from './LanguageSection';
+import { PlaybackSection } from './PlaybackSection';
+import { SubtitleStyleSection } from './SubtitleStyleSection';
+
+/** The route `Settings`. Every change is saved and applied at once. */
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <AppearanceSection />
+      <PlaybackSection />
+      <LanguageSection />
+      <SubtitleStyleSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,146 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getEffectiveSpeed, normalizeSpeed } from '../../domain/playback/speeds';
+import { clampPosition, isEndOfMedia } from '../../domain/playback/timeline';
+import { createFilePlayback } from './createFilePlayback';
+import { createLibrarySource, createStreamSource } from './playbackSources';
+import { IDLE_STATE, INITIAL_FILE_STATE } from './playbackState';
+
+/** The one thing that plays on this device, and the commands that control it. See docs/player.md. */
+export function createPlaybackSession(context) {
+  const { settings } = context;
+  const store = createStore(() => ({ ...IDLE_STATE, hasSaveFailed: false }));
+  /** @type {ReturnType<typeof createFilePlayback> | null} */
+  let current = null;
+  /** The playback whose last save failed. It may have been closed since. */
+  let unsavedPlayback = null;
+  let pendingStop = Promise.resolve();
+
+  function setUnsavedPlayback(playback) {
+    unsavedPlayback = playback;
+    store.setState({ hasSaveFailed: playback !== null });
+  }
+
+  async function retrySave() {
+    const playback = unsavedPlayback;
+    setUnsavedPlayback(null);
+    await playback?.saveProgress();
+  }
+
+  function stopCurrent(options) {
+    pendingStop = Promise.all([pendingStop, current?.stop(options)]).then(() => {});
+    return pendingStop;
+  }
+
+  async function openSource(source, { startSec, placeholder = null, isPreviousComplete = false } = {}) {
+    const previousStop = stopCurrent({ isComplete: isPreviousComplete });
+    if (current?.source !== source) current?.source.onClose?.();
+    const playback = createFilePlayback(context, {
+      store,
+      source,
+      onEnd: continueAfterEnd,
+      onSaveResult: ({ isSaved }) => setUnsavedPlayback(isSaved ? null : playback),
+    });
+    current = playback;
+    store.setState(({ status, speed }) => ({
+      ...INITIAL_FILE_STATE,
+      status: 'loading',
+      playable: placeholder,
+      isPlaying: true,
+      speed: status === 'idle' ? settings.store.getState().defaultSpeed : speed,
+    }));
+    // The start position is read from the database, so the previous save must be in it.
+    await previousStop;
+    await playback.start(startSec);
+  }
+
+  function reopenAt(startSec) {
+    const { playable } = store.getState();
+    return openSource(current.source, { startSec: playable ? startSec : undefined, placeholder: playable });
+  }
+
+  async function playNext() {
+    const state = store.getState();
+    if (!state.nextPlayable) return;
+    await openSource(createLibrarySource(context, state.nextPlayable.fileId), {
+      placeholder: state.nextPlayable,
+      isPreviousComplete: state.status === 'ready' && isEndOfMedia(state),
+    });
+  }
+
+  function continueAfterEnd() {
+    const { nextPlayable, isNextCancelled } = store.getState();
+    const autoplaysEpisode = settings.store.getState().autoplayNext && !isNextCancelled;
+    if (nextPlayable?.isContinuation || autoplaysEpisode) playNext();
+  }
+
+  function play() {
+    const { status, player, positionSec } = store.getState();
+    if (status === 'ended') reopenAt(0);
+    else if (status === 'error') reopenAt(positionSec);
+    else if (current) {
+      store.setState({ isPlaying: true });
+      player?.play();
+    }
+  }
+
+  function pause() {
+    store.setState({ isPlaying: false });
+    store.getState().player?.pause();
+    current?.saveProgress();
+  }
+
+  function seekTo(requestedSec) {
+    const { status, playable, durationSec } = store.getState();
+    const positionSec = clampPosition(requestedSec, durationSec);
+    if (status === 'ended' && positionSec < durationSec) reopenAt(positionSec);
+    else if (playable && (status === 'ready' || status === 'loading')) current.seekTo(positionSec);
+  }
+
+  function updateSpeed(patch) {
+    store.setState(patch);
+    store.getState().player?.setSpeed(getEffectiveSpeed(store.getState()));
+  }
+
+  async function close() {
+    const stop = stopCurrent();
+    current?.source.onClose?.();
+    current = null;
+    store.setState(IDLE_STATE);
+    await stop;
+  }
+
+  return {
+    store,
+
+    /** Plays a library file from `startSec`, or from where the viewer left off on any device. */
+    async openFile(fileId, { startSec } = {}) {
+      const { playable, isPlaying } = store.getState();
+      if (playable?.fileId === fileId && isPlaying && startSec === undefined) return;
+      await openSource(createLibrarySource(context, fileId), { startSec });
+    },
+
+    /** Plays a stream that is not in this library. With `playable.fileId`, its progress is saved. */
+    openStream: ({ startSec, ...request }) => openSource(createStreamSource(request), { startSec }),
+
+    /** Resumes; after the end it replays, and after an error it retries at the same position. */
+    play,
+    pause,
+    togglePlayback: () => (store.getState().isPlaying ? pause() : play()),
+    seekTo,
+    seekBy: (offsetSec) => seekTo(store.getState().positionSec + offsetSec),
+    setSpeed: (speed) => updateSpeed({ speed: normalizeSpeed(speed) }),
+    setBoosted: (isBoosted) => updateSpeed({ isBoosted }),
+    setAspectMode: (aspectMode) => store.setState({ aspectMode }),
+    playNext,
+    cancelNext: () => store.setState({ isNextCancelled: true }),
+    selectAudioTrack: async (trackId) => current?.tracks.selectAudioTrack(trackId),
+    selectSubtitleTrack: async (trackId) => current?.tracks.selectSubtitleTrack(trackId),
+    pickSubtitleFile: async () => current?.tracks.pickSubtitleFile(),
+    setSubtitleDelay: async (delaySec) => current?.tracks.setSubtitleDelay(delaySec),
+    saveProgress: async () => current?.saveProgress(),
+    retrySave,
+    /** Releases the player, and resolves once the progress is saved. */
+    close,
+  };
+}
