@@ -40,15 +40,19 @@ export const MERGE_BATCH_SQL = `
   SET deleted = excluded.deleted, updated_at = excluded.updated_at, revision = excluded.revision
   WHERE (excluded.updated_at, NOT excluded.deleted) > (stored.updated_at, NOT stored.deleted)`;
 
+// Formatting in SQL spares the server a Date per row, which would be the main cost of a pull.
+const UPDATED_AT_ISO_SQL = `to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** One statement, so that both tables are read from the same snapshot. */
 const LIST_ROWS_SQL = `
-  (SELECT revision, file_id AS id, updated_at AS "updatedAt", position_sec AS "positionSec",
-          duration_sec AS "durationSec", seen, device_id AS "deviceId", NULL::text AS list,
-          NULL::boolean AS deleted
+  (SELECT revision, file_id AS id, ${UPDATED_AT_ISO_SQL} AS "updatedAt",
+          position_sec AS "positionSec", duration_sec AS "durationSec", seen, device_id AS "deviceId",
+          NULL::text AS list, NULL::boolean AS deleted
    FROM playback_states WHERE account_id = $1 AND revision > $2 AND $4
    ORDER BY revision LIMIT $3)
   UNION ALL
-  (SELECT revision, item_id, updated_at, NULL::integer, NULL::integer, NULL::boolean, NULL::text, list, deleted
+  (SELECT revision, item_id, ${UPDATED_AT_ISO_SQL},
+          NULL::integer, NULL::integer, NULL::boolean, NULL::text, list, deleted
    FROM list_entries WHERE account_id = $1 AND revision > $2 AND ($4 OR list = 'watchlist')
    ORDER BY revision LIMIT $3)
   ORDER BY revision LIMIT $3`;

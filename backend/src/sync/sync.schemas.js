@@ -8,18 +8,14 @@ const secondsSchema = z.int32().min(0);
 const scopeSchema = z.enum(['watchlist', 'full']);
 
 /** Parses to epoch milliseconds, because PostgreSQL rejects some offsets that ISO 8601 allows. */
-const changeTimeSchema = z.iso.datetime({ offset: true }).transform((text, context) => {
-  const timeMs = Date.parse(text);
-  if (timeMs < 0) context.addIssue('Expected a time in 1970 or later');
-  if (timeMs > Date.now() + MAX_CLOCK_SKEW_MS) {
-    context.addIssue({
-      code: 'custom',
-      message: `Expected a time at most ${MAX_CLOCK_SKEW_MS} ms after serverTime`,
-      params: { code: 'timestampInFuture' },
-    });
-  }
-  return timeMs;
-});
+const changeTimeSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => Date.parse(text))
+  .refine((timeMs) => timeMs >= 0, 'Expected a time in 1970 or later')
+  .refine((timeMs) => timeMs <= Date.now() + MAX_CLOCK_SKEW_MS, {
+    error: `Expected a time at most ${MAX_CLOCK_SKEW_MS} ms after serverTime`,
+    params: { code: 'timestampInFuture' },
+  });
 
 const playbackChangeSchema = z
   .object({
@@ -51,15 +47,14 @@ function checkBatchSize(body, context) {
   return body;
 }
 
-export const batchSchema = z.preprocess(
-  checkBatchSize,
-  z
-    .object({
-      playbackStates: z.array(playbackChangeSchema).default([]),
-      listEntries: z.array(listChangeSchema).default([]),
-    })
-    .meta({ id: 'SyncBatch', description: `At most ${MAX_BATCH_SIZE} changes in both arrays together.` }),
-);
+const changesSchema = z
+  .object({
+    playbackStates: z.array(playbackChangeSchema).default([]),
+    listEntries: z.array(listChangeSchema).default([]),
+  })
+  .meta({ id: 'SyncBatch', description: `At most ${MAX_BATCH_SIZE} changes in both arrays together.` });
+
+export const batchSchema = z.preprocess(checkBatchSize, z.compile(changesSchema));
 
 export const pushReplySchema = z
   .object({ scope: scopeSchema, serverTime: timestampSchema })
