@@ -1,0 +1,3 @@
+import { WifiUploadScreen } from './WifiUploadScreen';
+
+export const uploadRoutes = [{ name: 'WifiUpload', component: WifiUploadScreen }];
