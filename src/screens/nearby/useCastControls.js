@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { useAction } from '../../hooks/useAction';
+import { useCast } from '../../hooks/useCast';
+import { useServices } from '../../hooks/useServices';
+import { describeNearbyError } from './wording';
+
+/** Returns `{ run, isPending }` for a request to the cast target. A failure becomes a toast. */
+export function useCastAction(action, options) {
+  const deviceName = useCast(({ device }) => device.name) ?? 'The device';
+  return useAction(action, { errorMessage: (error) => describeNearbyError(error, deviceName), ...options });
+}
+
+/** Returns a function that sends a `CastCommand`. */
+export function useSendCommand() {
+  return useCastAction(useServices().casting.sendCommand).run;
+}
+
+/** Brings the cast back to this device and opens the Player. */
+export function usePlayHere() {
+  const navigation = useNavigation();
+  return useCastAction(useServices().handOff.playHere, { onSuccess: () => navigation.navigate('Player') });
+}
+
+/**
+ * Starts playback on a device: of `fileId`, or else of whatever is playing. The error is returned
+ * rather than shown, because a toast would be hidden behind a sheet.
+ */
+export function useStartCast(onStarted) {
+  const { casting, handOff } = useServices();
+  const { mutate, isPending, variables, error, reset } = useMutation({
+    mutationFn: ({ device, fileId }) =>
+      fileId ? casting.castFile(device.id, fileId) : handOff.continueOn(device.id),
+    onSuccess: () => onStarted(),
+  });
+  return {
+    startCast: (device, fileId) => mutate({ device, fileId }),
+    pendingRequest: isPending ? variables : null,
+    errorMessage: error && describeNearbyError(error, variables.device.name),
+    clearError: reset,
+  };
+}

@@ -1,0 +1,51 @@
+import { defineTable } from '../defineTable';
+import { TITLE_CARD_COLUMNS } from './titleListRepository';
+import { titlesTable } from './titleRepository';
+
+const PERMISSIONS_ROW_ID = 1;
+
+const pairedDevicesTable = defineTable('paired_devices');
+const permissionsTable = defineTable('nearby_permissions', { booleanFields: ['acceptsCasts'] });
+
+export function listPairedDevices(executor) {
+  return pairedDevicesTable.selectAll(executor, 'SELECT * FROM paired_devices ORDER BY paired_at, id', []);
+}
+
+export function upsertPairedDevice(executor, { id, name, formFactor, pairedAt }) {
+  return pairedDevicesTable.insert(executor, { id, name, formFactor, pairedAt }, 'REPLACE');
+}
+
+export function deletePairedDevice(executor, deviceId) {
+  return executor.run('DELETE FROM paired_devices WHERE id = ?', [deviceId]);
+}
+
+/** Returns `{ isSharingLibrary, acceptsCasts }`. */
+export function getNearbyPermissions(executor) {
+  return permissionsTable.selectOne(
+    executor,
+    'SELECT is_sharing_library, accepts_casts FROM nearby_permissions',
+    [],
+  );
+}
+
+export function updateNearbyPermissions(executor, patch) {
+  return permissionsTable.update(executor, PERMISSIONS_ROW_ID, patch);
+}
+
+/** Counts the videos that a shared library lists, which leaves out extras. */
+export async function countSharedVideos(executor) {
+  const sql =
+    "SELECT coalesce(sum(file_count), 0) AS videoCount FROM titles WHERE is_visible = 1 AND kind != 'extra'";
+  return (await executor.get(sql, [])).videoCount;
+}
+
+export function listSharedTitles(executor, { offset, limit }) {
+  return titlesTable.selectAll(
+    executor,
+    `SELECT ${TITLE_CARD_COLUMNS} FROM titles WHERE row_id IN (
+       SELECT row_id FROM titles WHERE is_visible = 1 AND kind IN ('movie', 'series', 'video')
+       ORDER BY sort_name, row_id LIMIT ? OFFSET ?
+     ) ORDER BY sort_name, row_id`,
+    [limit, offset],
+  );
+}
