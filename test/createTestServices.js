@@ -3,10 +3,17 @@ import { createCoreTestAdapters } from './adapters/createCoreTestAdapters';
 import { addCleanup } from './cleanup';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createLocalServerTestAdapters } from './localServer/createLocalServerTestAdapters';
+import { createNearbyTestAdapters } from './nearby/createNearbyTestAdapters';
 import { createPlaybackTestAdapters } from './playback/createPlaybackTestAdapters';
+import { createScanTestAdapters } from './scan/createScanTestAdapters';
 
 /** Each takes the adapters of those before it. */
-const FEATURE_FACTORIES = [createLocalServerTestAdapters, createPlaybackTestAdapters];
+const FEATURE_FACTORIES = [
+  createLocalServerTestAdapters,
+  createPlaybackTestAdapters,
+  createScanTestAdapters,
+  createNearbyTestAdapters,
+];
 
 /** Returns the adapters of one device with empty storage. `rootDirectory` is the app's private directory. */
 export function createTestAdapters(overrides = {}) {

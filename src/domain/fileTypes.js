@@ -1,4 +1,4 @@
-import { getExtension, getStem } from './paths';
+import { getDirectoryPath, getExtension, getFileName, getStem } from './paths';
 
 const MEBIBYTE = 1024 * 1024;
 
@@ -15,6 +15,9 @@ export const EXTENSIONS_BY_FILE_TYPE = {
 };
 
 export const MAX_SIDECAR_BYTES = { subtitle: 20 * MEBIBYTE, nfo: 2 * MEBIBYTE, image: 20 * MEBIBYTE };
+
+/** The subdirectories of a video's directory in which its subtitles are found. */
+export const SUBTITLE_DIRECTORY_NAMES = ['Subs', 'subs', 'Subtitles', 'subtitles'];
 
 /** Directories that operating systems and NAS software keep their own files in. */
 const SYSTEM_NAMES = new Set([
@@ -49,4 +52,11 @@ export function isNamedAfterVideo(sidecarName, videoPath) {
   const videoStem = getStem(videoPath).normalize('NFC').toLowerCase();
   const name = sidecarName.normalize('NFC').toLowerCase();
   return name.startsWith(videoStem) && /^[._-]\D/.test(name.slice(videoStem.length));
+}
+
+/** Returns the directory of the videos that the sidecars in `directoryPath` belong to. */
+export function getVideoDirectoryPath(directoryPath) {
+  return SUBTITLE_DIRECTORY_NAMES.includes(getFileName(directoryPath))
+    ? getDirectoryPath(directoryPath)
+    : directoryPath;
 }

@@ -3,7 +3,10 @@ import { runInBackground } from './backgroundTasks';
 import { createLibraryServices } from './library/createLibraryServices';
 import { createLocalServerServices } from './localServer/createLocalServerServices';
 import { createMetadataServices } from './metadata/createMetadataServices';
+import { createNearbyServices } from './nearby/createNearbyServices';
 import { createPlaybackServices } from './playback/createPlaybackServices';
+import { createScanServices } from './scan/createScanServices';
+import { createSearchServices } from './search/createSearchServices';
 import { createUploadServices } from './upload/createUploadServices';
 
 /** Each takes the adapters and the services of those before it. */
@@ -13,7 +16,10 @@ const FEATURE_FACTORIES = [
   createAccountServices,
   createLocalServerServices,
   createUploadServices,
+  createScanServices,
+  createSearchServices,
   createPlaybackServices,
+  createNearbyServices,
 ];
 
 /**

@@ -1,4 +1,4 @@
-import { getFileType } from '../../domain/fileTypes';
+import { getFileType, getVideoDirectoryPath } from '../../domain/fileTypes';
 import { getDirectoryPath } from '../../domain/paths';
 import { insertExclusion, isFileExcluded } from '../database/repositories/exclusionRepository';
 import {
@@ -160,7 +160,11 @@ export function createCatalog({ database, fileSystem, fileLinker, titleSummaries
             localPath,
           });
         }
-        const titleIds = await listTitleIdsNearDirectory(transaction, sourceId, directoryPath);
+        const titleIds = await listTitleIdsNearDirectory(
+          transaction,
+          sourceId,
+          getVideoDirectoryPath(directoryPath),
+        );
         await titleSummaries.refreshCatalog(transaction, titleIds);
         await queueLookups(transaction, titleIds, 'local');
       });

@@ -1,4 +1,4 @@
-import { isNamedAfterVideo } from '../../domain/fileTypes';
+import { getVideoDirectoryPath, isNamedAfterVideo } from '../../domain/fileTypes';
 import { listStoredArtwork } from '../../domain/library/metadataLayers';
 import { insertExclusion } from '../database/repositories/exclusionRepository';
 import { listLocationsInTree, listLocationsOfFiles } from '../database/repositories/locationRepository';
@@ -15,8 +15,7 @@ import { deleteTitle } from '../database/repositories/titleRepository';
 /** Tells whether an imported sidecar can describe the video at `location`. */
 function isSidecarOf({ directoryPath, name }, location) {
   if (directoryPath === '') return isNamedAfterVideo(name, location.path);
-  const videoDirectoryPath = directoryPath.replace(/\/(subs|subtitles)$/i, '');
-  return location.path.startsWith(`${videoDirectoryPath}/`);
+  return location.path.startsWith(`${getVideoDirectoryPath(directoryPath)}/`);
 }
 
 /**

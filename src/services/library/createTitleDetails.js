@@ -8,106 +8,69 @@ import { listEpisodeDetails } from '../database/repositories/metadataRepository'
 import { listTitleFiles } from '../database/repositories/titleFileRepository';
 import { findTitle } from '../database/repositories/titleRepository';
 
-/**
- * @typedef {object} FileSummary
- * @property {string} id
- * @property {string} fileName
- * @property {string} container
- * @property {number} sizeBytes
- * @property {number | null} durationSec
- * @property {number | null} width
- * @property {number | null} height
- * @property {string | null} hdrTransfer
- * @property {string | null} edition
- * @property {number | null} partNumber
- * @property {boolean} isOnDevice Imported, downloaded or in a directory of the device.
- * @property {boolean} isDownloaded
- * @property {import('../../domain/availability').Availability} availability
- */
+/** @returns {import('./titleTypes').FileSummary} */
+function toFileSummary(file, presenter) {
+  return {
+    id: file.id,
+    fileName: getFileName(file.path),
+    container: file.container,
+    sizeBytes: file.sizeBytes,
+    durationSec: file.durationSec,
+    width: file.width,
+    height: file.height,
+    hdrTransfer: file.hdrTransfer,
+    edition: file.edition,
+    partNumber: file.partNumber,
+    isOnDevice: file.isOnDevice,
+    isDownloaded: file.isDownloaded,
+    availability: presenter.getAvailability(file),
+  };
+}
 
-/**
- * @typedef {object} EpisodeItem
- * @property {string} key
- * @property {number} seasonNumber 0 for specials.
- * @property {number | null} episodeNumber Null for an episode that has only an air date.
- * @property {string | null} airDate
- * @property {string | null} name
- * @property {string | null} overview
- * @property {string | null} stillUri
- * @property {number} positionSec 0 unless it is half watched.
- * @property {boolean} seen
- * @property {FileSummary} file The one that plays.
- * @property {FileSummary[]} files All its versions.
- */
+function toFileSummaries(files, presenter) {
+  return files.filter(({ isPresent }) => isPresent).map((file) => toFileSummary(file, presenter));
+}
 
-/**
- * @typedef {import('./createTitleCards').TitleCard & {
- *   overview: ?string, castMembers: { name: string, role?: string }[], directors: string[], studios: string[],
- *   countries: string[], originalLanguage: ?string, certification: ?string,
- *   files: FileSummary[],
- *   seasons: { seasonNumber: number, episodes: EpisodeItem[] }[],
- *   extras: (FileSummary & { name: string, extraType: string })[],
- * }} TitleDetail `files` holds a movie's versions and parts, or all files of a series.
- */
+async function listExtras({ transaction, presenter }, titleId) {
+  const extras = await listExtrasOfTitle(transaction, titleId);
+  const files = await listTitleFiles(
+    transaction,
+    extras.map((extra) => extra.titleId),
+  );
+  return extras.map(({ id, path, extraType }) => ({
+    ...toFileSummary(
+      files.find((file) => file.id === id),
+      presenter,
+    ),
+    name: getStem(path),
+    extraType,
+  }));
+}
 
-/**
- * The stored media file (`container`, `sizeBytes`, `durationSec`, `width`, `height`, `rotation`, `videoCodec`,
- * `hdrTransfer`, `audioTracks`, `subtitleTracks`, `chapters`, `edition`, `partNumber`), and:
- *
- * @typedef {object} FileInfo
- * @property {string} fileName
- * @property {{ sourceId: ?string, sourceLabel: ?string, path: string }[]} locations No source: imported.
- */
+async function readFileInfo({ transaction, presenter }, fileId) {
+  const file = await findMediaFile(transaction, fileId);
+  if (!file?.isPresent) throw new AppError('notFound', `The file is not in the library: fileId=${fileId}`);
+  const locations = (await listLocationsOfFiles(transaction, [fileId])).map(({ sourceId, path }) => ({
+    sourceId,
+    sourceLabel: presenter.sources.find(({ id }) => id === sourceId)?.label ?? null,
+    path,
+  }));
+  return { ...file, fileName: getFileName(file.path), locations };
+}
 
-/**
- * @typedef {object} Playable
- * @property {string} fileId
- * @property {string} titleId
- * @property {string} kind
- * @property {string} name Of the movie or series.
- * @property {number | null} year
- * @property {{ seasonNumber: number, episodeNumber: ?number, episodeNumbers: number[], airDate: ?string, name: ?string, overview: ?string } | null} episode
- * @property {number | null} partNumber
- * @property {string | null} posterUri
- * @property {string | null} artworkUri Wide if there is any: the episode's still, the backdrop or a frame.
- * @property {number} startSec
- * @property {number | null} durationSec
- * @property {import('../../domain/availability').Availability} availability
- * @property {FileInfo} file
- */
-
-/** Everything about one title or one file. */
+/** Everything about one title or one file. Each call reads in one transaction, so no scan or merge comes between. */
 export function createTitleDetails({ database, titleCards, titleSummaries }) {
-  function toFileSummary(file, presenter) {
-    const { id, container, sizeBytes, durationSec, width, height, hdrTransfer, edition, partNumber } = file;
-    const { isOnDevice, isDownloaded } = file;
-    const availability = presenter.getAvailability(file);
-    return {
-      id,
-      fileName: getFileName(file.path),
-      container,
-      sizeBytes,
-      durationSec,
-      width,
-      height,
-      hdrTransfer,
-      edition,
-      partNumber,
-      isOnDevice,
-      isDownloaded,
-      availability,
-    };
-  }
+  const { getArtworkUri } = titleCards;
 
-  function toFileSummaries(files, presenter) {
-    return files.filter(({ isPresent }) => isPresent).map((file) => toFileSummary(file, presenter));
+  async function readSnapshot(read, id) {
+    const presenter = await titleCards.loadPresenter();
+    return database.transaction((transaction) => read({ transaction, presenter }, id));
   }
 
   /** Resolves to a function that describes an episode of the series. */
-  async function loadEpisodeDescriber(titleId) {
-    const detailsByKey = new Map(
-      (await listEpisodeDetails(database, titleId)).map((details) => [details.episodeKey, details]),
-    );
+  async function loadEpisodeDescriber(transaction, titleId) {
+    const allDetails = await listEpisodeDetails(transaction, titleId);
+    const detailsByKey = new Map(allDetails.map((details) => [details.episodeKey, details]));
     return ({ key, seasonNumber, episodeNumber, airDate, file }) => {
       const details = detailsByKey.get(key);
       return {
@@ -117,13 +80,13 @@ export function createTitleDetails({ database, titleCards, titleSummaries }) {
         airDate,
         name: details?.name ?? file.episodeName,
         overview: details?.overview ?? null,
-        stillUri: titleCards.getArtworkUri(details?.still ?? file.framePath),
+        stillUri: getArtworkUri(details?.still ?? file.framePath),
       };
     };
   }
 
-  async function listSeasons(titleId, episodes, presenter) {
-    const describeEpisode = await loadEpisodeDescriber(titleId);
+  async function listSeasons({ transaction, presenter }, titleId, episodes) {
+    const describeEpisode = await loadEpisodeDescriber(transaction, titleId);
     const items = episodes.map((episode) => {
       const files = toFileSummaries(episode.files, presenter);
       const file = files.find(({ id }) => id === episode.file.id);
@@ -134,49 +97,42 @@ export function createTitleDetails({ database, titleCards, titleSummaries }) {
         files,
       });
     });
-    return [...groupByKeys(items, ({ seasonNumber }) => [seasonNumber])].map(
-      ([seasonNumber, seasonEpisodes]) => ({ seasonNumber, episodes: seasonEpisodes }),
-    );
+    const itemsBySeason = groupByKeys(items, ({ seasonNumber }) => [seasonNumber]);
+    return [...itemsBySeason].map(([seasonNumber, seasonItems]) => ({ seasonNumber, episodes: seasonItems }));
   }
 
-  async function listExtras(titleId, presenter) {
-    const extras = await listExtrasOfTitle(database, titleId);
-    if (extras.length === 0) return [];
-    const files = await listTitleFiles(
-      database,
-      extras.map((extra) => extra.titleId),
-    );
-    return extras.map(({ id, path, extraType }) => ({
-      ...toFileSummary(
-        files.find((file) => file.id === id),
-        presenter,
+  async function readTitleDetail(snapshot, titleId) {
+    const { transaction, presenter } = snapshot;
+    const title = await findTitle(transaction, titleId);
+    if (!title?.fileCount) return null;
+    const { files, progress } = await titleSummaries.loadProgress(transaction, title);
+    return {
+      ...presenter.toCard(title),
+      overview: title.overview,
+      castMembers: title.castMembers,
+      directors: title.directors,
+      studios: title.studios,
+      countries: title.countries,
+      originalLanguage: title.originalLanguage,
+      certification: title.certification,
+      files: toFileSummaries(files, presenter).sort(
+        (left, right) => (left.partNumber ?? 0) - (right.partNumber ?? 0),
       ),
-      name: getStem(path),
-      extraType,
-    }));
+      seasons: title.kind === 'series' ? await listSeasons(snapshot, titleId, progress.segments) : [],
+      extras: await listExtras(snapshot, titleId),
+    };
   }
 
-  /** @returns {Promise<FileInfo>} Rejects with `notFound`. */
-  async function getFileInfo(fileId) {
-    const file = await findMediaFile(database, fileId);
-    if (!file?.isPresent) throw new AppError('notFound', `The file is not in the library: fileId=${fileId}`);
-    const { sources } = await titleCards.loadPresenter();
-    const locations = (await listLocationsOfFiles(database, [fileId])).map(({ sourceId, path }) => ({
-      sourceId,
-      sourceLabel: sources.find(({ id }) => id === sourceId)?.label ?? null,
-      path,
-    }));
-    return { ...file, fileName: getFileName(file.path), locations };
-  }
-
-  /** @returns {Promise<Playable>} Rejects with `notFound`. */
-  async function getPlayable(fileId) {
-    const fileInfo = await getFileInfo(fileId);
-    const title = await findTitle(database, fileInfo.titleId);
-    const { progress } = await titleSummaries.loadProgress(database, title);
+  async function readPlayable(snapshot, fileId) {
+    const { transaction, presenter } = snapshot;
+    const fileInfo = await readFileInfo(snapshot, fileId);
+    const title = await findTitle(transaction, fileInfo.titleId);
+    const { progress } = await titleSummaries.loadProgress(transaction, title);
     const segment = findSegmentOfFile(progress, fileId);
     const file = segment.files.find(({ id }) => id === fileId);
-    const episode = title.kind === 'series' ? (await loadEpisodeDescriber(title.id))(segment) : null;
+    const episode =
+      title.kind === 'series' ? (await loadEpisodeDescriber(transaction, title.id))(segment) : null;
+    const startOptions = { ...titleSummaries.getOptions(), hasNextPart: segment.hasNextPart };
     return {
       fileId,
       titleId: title.id,
@@ -185,57 +141,38 @@ export function createTitleDetails({ database, titleCards, titleSummaries }) {
       year: title.year,
       episode: episode && { ...episode, episodeNumbers: file.episodeNumbers },
       partNumber: file.partNumber,
-      posterUri: titleCards.getArtworkUri(title.poster),
-      artworkUri:
-        episode?.stillUri ?? titleCards.getArtworkUri(title.backdrop ?? file.framePath ?? title.poster),
-      startSec: getFileStartPosition(file, segment.files, {
-        ...titleSummaries.getOptions(),
-        hasNextPart: segment.hasNextPart,
-      }),
+      posterUri: getArtworkUri(title.poster),
+      artworkUri: episode?.stillUri ?? getArtworkUri(title.backdrop ?? file.framePath ?? title.poster),
+      startSec: getFileStartPosition(file, segment.files, startOptions),
       durationSec: file.durationSec,
-      availability: (await titleCards.loadPresenter()).getAvailability(file),
+      availability: presenter.getAvailability(file),
       file: fileInfo,
     };
   }
 
+  async function readNextPlayable(snapshot, fileId) {
+    const { transaction } = snapshot;
+    const file = await findMediaFile(transaction, fileId);
+    if (!file) return null;
+    const { progress } = await titleSummaries.loadProgress(
+      transaction,
+      await findTitle(transaction, file.titleId),
+    );
+    const nextSegment = progress.findNextSegment(fileId);
+    return nextSegment && readPlayable(snapshot, nextSegment.file.id);
+  }
+
   return {
-    getFileInfo,
-    getPlayable,
+    /** @returns {Promise<import('./titleTypes').TitleDetail | null>} Null if the title is no longer in the library. */
+    getTitleDetail: (titleId) => readSnapshot(readTitleDetail, titleId),
 
-    /** @returns {Promise<Playable | null>} The next part of the movie, or the next episode. */
-    async getNextPlayable(fileId) {
-      const file = await findMediaFile(database, fileId);
-      if (!file) return null;
-      const { progress } = await titleSummaries.loadProgress(
-        database,
-        await findTitle(database, file.titleId),
-      );
-      const nextSegment = progress.findNextSegment(fileId);
-      return nextSegment && getPlayable(nextSegment.file.id);
-    },
+    /** @returns {Promise<import('./titleTypes').FileInfo>} Rejects with `notFound`. */
+    getFileInfo: (fileId) => readSnapshot(readFileInfo, fileId),
 
-    /** @returns {Promise<TitleDetail | null>} Null if the title is no longer in the library. */
-    async getTitleDetail(titleId) {
-      const title = await findTitle(database, titleId);
-      if (!title?.fileCount) return null;
-      const presenter = await titleCards.loadPresenter();
-      const { files, progress } = await titleSummaries.loadProgress(database, title);
-      const { overview, castMembers, directors, studios, countries, originalLanguage, certification } = title;
-      return {
-        ...presenter.toCard(title),
-        overview,
-        castMembers,
-        directors,
-        studios,
-        countries,
-        originalLanguage,
-        certification,
-        files: toFileSummaries(files, presenter).sort(
-          (left, right) => (left.partNumber ?? 0) - (right.partNumber ?? 0),
-        ),
-        seasons: title.kind === 'series' ? await listSeasons(titleId, progress.segments, presenter) : [],
-        extras: await listExtras(titleId, presenter),
-      };
-    },
+    /** @returns {Promise<import('./titleTypes').Playable>} Rejects with `notFound`. */
+    getPlayable: (fileId) => readSnapshot(readPlayable, fileId),
+
+    /** @returns {Promise<import('./titleTypes').Playable | null>} The next part of the movie, or the next episode. */
+    getNextPlayable: (fileId) => readSnapshot(readNextPlayable, fileId),
   };
 }

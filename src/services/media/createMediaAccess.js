@@ -1,13 +1,11 @@
 import { AppError } from '../../domain/AppError';
 import { compareAvailability, getSourceAvailability, hasRouteToSource } from '../../domain/availability';
-import { isNamedAfterVideo, MAX_SIDECAR_BYTES } from '../../domain/fileTypes';
+import { isNamedAfterVideo, MAX_SIDECAR_BYTES, SUBTITLE_DIRECTORY_NAMES } from '../../domain/fileTypes';
 import { joinPath } from '../../domain/paths';
 import { listLocationsInDirectory, listLocationsOfFiles } from '../database/repositories/locationRepository';
 import { findMediaFile } from '../database/repositories/mediaFileRepository';
 import { listSidecars } from '../database/repositories/sidecarRepository';
 import { listSources } from '../database/repositories/sourceRepository';
-
-const SUBTITLE_DIRECTORY_NAMES = ['', 'Subs', 'subs', 'Subtitles', 'subtitles'];
 
 /**
  * Reads a library file from the best place that holds it. Each function rejects with `notFound`, `needsConnection`,
@@ -51,7 +49,7 @@ export function createMediaAccess({ database, fileSystem, sourceAccess, connecti
   }
 
   async function listSubtitlesBeside({ sourceId, directoryPath, path }) {
-    const directoryPaths = SUBTITLE_DIRECTORY_NAMES.map((name) => joinPath(directoryPath, name));
+    const directoryPaths = ['', ...SUBTITLE_DIRECTORY_NAMES].map((name) => joinPath(directoryPath, name));
     const sidecars = await listSidecars(database, sourceId, directoryPaths);
     const isOnlyVideo =
       directoryPath !== '' &&

@@ -1,11 +1,12 @@
 import { AppError } from '../../domain/AppError';
 import { MAX_SIDECAR_BYTES } from '../../domain/fileTypes';
-import { createTitleIdentity } from '../../domain/library/identity';
+import { createTitleIdentity, deriveProviderItemId } from '../../domain/library/identity';
 import { titleEditSchema } from '../../domain/library/titleEdit';
 import { getSortName } from '../../domain/naming/getSortName';
 import { getExtension } from '../../domain/paths';
 import { listMediaFilesOfTitle, updateMediaFile } from '../database/repositories/mediaFileRepository';
 import { loadMetadataLayers, queueLookups } from '../database/repositories/metadataRepository';
+import { listTitleIdsByItemIds } from '../database/repositories/titleKeyRepository';
 import { listTitlesByNamePart } from '../database/repositories/titleListRepository';
 import { findTitleHeader, updateTitle } from '../database/repositories/titleRepository';
 
@@ -75,6 +76,11 @@ export function createFixMatchService(context) {
     await titleLinker.retireTitleIfEmpty(transaction, title.id, target.id);
     await queueLookups(transaction, [target.id], 'local');
     return [{ titleId: target.id }, { titleId: title.id }];
+  }
+
+  async function moveTitle(transaction, title, targetId, numbers) {
+    const files = await listMediaFilesOfTitle(transaction, title.id);
+    return moveFiles(transaction, files, title, await loadTitle(transaction, targetId), numbers);
   }
 
   async function changeKind(transaction, title, kind, numbers) {
@@ -150,15 +156,7 @@ export function createFixMatchService(context) {
     async chooseCandidate(titleId, candidate, numbers = {}) {
       const title = await loadTitle(database, titleId);
       if (candidate.titleId) {
-        return commitCorrection(async (transaction) =>
-          moveFiles(
-            transaction,
-            await listMediaFilesOfTitle(transaction, titleId),
-            title,
-            await loadTitle(transaction, candidate.titleId),
-            numbers,
-          ),
-        );
+        return commitCorrection((transaction) => moveTitle(transaction, title, candidate.titleId, numbers));
       }
       const metadata = await metadataProvider.getMetadata({
         title,
@@ -166,8 +164,14 @@ export function createFixMatchService(context) {
         language: getLanguage(),
       });
       return commitCorrection(async (transaction) => {
-        await changeKind(transaction, title, candidate.kind, numbers);
-        return [await metadataWriter.writeLayer(transaction, { titleId, origin: 'manual', metadata })];
+        const [ownerId = titleId] = await listTitleIdsByItemIds(transaction, [
+          deriveProviderItemId(candidate.providerId),
+        ]);
+        if (ownerId === titleId) await changeKind(transaction, title, candidate.kind, numbers);
+        else await moveTitle(transaction, title, ownerId, numbers);
+        return [
+          await metadataWriter.writeLayer(transaction, { titleId: ownerId, origin: 'manual', metadata }),
+        ];
       });
     },
 
