@@ -4,8 +4,6 @@ import { XMLParser } from 'fast-xml-parser';
 import { AppError } from '../AppError';
 import { readRecord } from './readNfoRecord';
 
-export const MAX_NFO_BYTES = 2 * 1024 * 1024;
-
 const KIND_BY_ROOT_TAG = { movie: 'movie', musicvideo: 'movie', tvshow: 'series', episodedetails: 'episode' };
 /** Kodi allows several roots in one file and a URL after them, so each root is parsed by itself. */
 const ROOT_START_TAG = /<(movie|musicvideo|tvshow|episodedetails)[\s>]/gi;
@@ -38,15 +36,9 @@ function parseRoot(xml, tagName) {
  *
  * @param {Uint8Array} bytes
  * @returns {import('./readNfoRecord').NfoRecord[]} One record, or one for each episode of the video.
- * @throws {AppError} `nfoTooLarge` or `invalidNfo`.
+ * @throws {AppError} `invalidNfo`.
  */
 export function parseNfo(bytes) {
-  if (bytes.length > MAX_NFO_BYTES) {
-    throw new AppError(
-      'nfoTooLarge',
-      `NFO exceeds the limit: sizeBytes=${bytes.length} maxBytes=${MAX_NFO_BYTES}`,
-    );
-  }
   const text = legacyHookDecode(bytes, chardet.detect(bytes));
   const records = [];
   let endIndex = 0;

@@ -5,21 +5,18 @@ const MIN_YEAR = 1850;
  * @typedef {object} NfoRecord
  * @property {'movie'|'series'|'episode'} kind
  * @property {string|null} name
- * @property {string|null} originalName
  * @property {number|null} year
  * @property {string|null} releaseDate YYYY-MM-DD.
  * @property {string} overview
  * @property {number|null} rating From 0 to 10.
  * @property {number|null} runtimeMin
- * @property {string|null} contentRating
- * @property {string|null} collectionName
+ * @property {string|null} certification
  * @property {string[]} genres
- * @property {string[]} cast
+ * @property {{ name: string, role?: string }[]} castMembers
+ * @property {string|null} originalLanguage ISO 639-1.
  * @property {string[]} directors
- * @property {string[]} writers
  * @property {string[]} studios
  * @property {string[]} countries
- * @property {string[]} tags
  * @property {number|null} seasonNumber Episodes only.
  * @property {number|null} episodeNumber Episodes only.
  */
@@ -32,10 +29,10 @@ function getText(element, ...tagNames) {
 }
 
 /** Kodi writes one element for each value; older scrapers join the values with " / ". */
-function listTexts(element, ...tagNames) {
-  const values = tagNames
-    .flatMap((tagName) => element[tagName] ?? [])
-    .flatMap((child) => getOwnText(child)?.split(/\s+\/\s+|\s*\|\s*/) ?? []);
+function listTexts(element, tagName) {
+  const values = (element[tagName] ?? []).flatMap(
+    (child) => getOwnText(child)?.split(/\s+\/\s+|\s*\|\s*/) ?? [],
+  );
   return [...new Set(values.filter(Boolean))];
 }
 
@@ -69,7 +66,7 @@ function parseRuntimeMin(text) {
 }
 
 /** Reduces "Rated PG-13" and "US:PG-13 / US:Rated PG-13" to the certificate. */
-function parseContentRating(text) {
+function parseCertification(text) {
   return (
     text
       ?.split(' / ')[0]
@@ -77,6 +74,13 @@ function parseContentRating(text) {
       .replace(/^Rated /i, '')
       .trim() || null
   );
+}
+
+function listCastMembers(root) {
+  const members = (root.actor ?? [])
+    .map((actor) => ({ name: getText(actor, 'name'), role: getText(actor, 'role') ?? undefined }))
+    .filter(({ name }) => name);
+  return [...new Map(members.map((member) => [member.name, member])).values()];
 }
 
 /**
@@ -93,22 +97,19 @@ export function readRecord(root, kind) {
   return {
     kind,
     name: getText(root, 'title', 'localtitle', 'name', 'originaltitle'),
-    originalName: getText(root, 'originaltitle'),
     year:
       parseInteger(getText(root, 'year'), MIN_YEAR) ?? parseInteger(/\d{4}/.exec(date ?? '')?.[0], MIN_YEAR),
     releaseDate: /^\d{4}-\d\d-\d\d/.exec(date ?? '')?.[0] ?? null,
     overview: getText(root, 'plot', 'outline') ?? '',
     rating: getRating(root),
     runtimeMin: parseRuntimeMin(getText(root, 'runtime')),
-    contentRating: parseContentRating(getText(root, 'mpaa', 'certification')),
-    collectionName: getText(root.set?.[0], 'name') ?? getText(root, 'set'),
+    certification: parseCertification(getText(root, 'mpaa', 'certification')),
     genres: listTexts(root, 'genre'),
-    cast: [...new Set((root.actor ?? []).map((actor) => getText(actor, 'name')).filter(Boolean))],
+    castMembers: listCastMembers(root),
+    originalLanguage: /^[a-z]{2}\b/.exec(getText(root, 'originallanguage')?.toLowerCase() ?? '')?.[0] ?? null,
     directors: listTexts(root, 'director'),
-    writers: listTexts(root, 'credits', 'writer'),
     studios: listTexts(root, 'studio'),
     countries: listTexts(root, 'country'),
-    tags: listTexts(root, 'tag'),
     seasonNumber: isEpisode ? parseInteger(getText(root, 'season'), 0) : null,
     episodeNumber: isEpisode ? parseInteger(getText(root, 'episode'), 0) : null,
   };

@@ -1,3 +1,4 @@
+import { createLocalMetadataProvider } from '../localMetadata/createLocalMetadataProvider';
 import { createFixMatchService } from './createFixMatchService';
 import { createLookupService } from './createLookupService';
 import { createMetadataWriter } from './createMetadataWriter';
@@ -7,7 +8,11 @@ export function createMetadataServices(context) {
   const metadataWriter = createMetadataWriter(context);
   return {
     metadataWriter,
-    metadata: createLookupService({ ...context, metadataWriter }),
+    metadata: createLookupService({
+      ...context,
+      metadataWriter,
+      localMetadataProvider: createLocalMetadataProvider(context),
+    }),
     fixMatch: createFixMatchService({ ...context, metadataWriter }),
   };
 }
