@@ -26,32 +26,12 @@ CREATE INDEX titles_for_search ON titles (
 
 CREATE TABLE search_stale_titles (title_row_id INTEGER PRIMARY KEY);
 
-CREATE TABLE search_stale_directories (
-  source_id TEXT NOT NULL, -- empty for imported files
-  directory_path TEXT NOT NULL,
-  PRIMARY KEY (source_id, directory_path)
-) WITHOUT ROWID;
-
-CREATE TRIGGER search_after_title_insert AFTER INSERT ON titles WHEN NEW.is_visible = 1 BEGIN
-  INSERT INTO search_stale_titles VALUES (NEW.row_id) ON CONFLICT DO NOTHING;
-END;
-
-CREATE TRIGGER search_after_title_update AFTER UPDATE OF catalog_revision, is_visible, source_ids ON titles
-WHEN (NEW.catalog_revision, NEW.is_visible, NEW.source_ids) <> (OLD.catalog_revision, OLD.is_visible, OLD.source_ids)
-BEGIN
+CREATE TRIGGER search_after_title_update AFTER UPDATE OF catalog_revision ON titles BEGIN
   INSERT INTO search_stale_titles VALUES (NEW.row_id) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TRIGGER search_after_title_delete AFTER DELETE ON titles BEGIN
   INSERT INTO search_stale_titles VALUES (OLD.row_id) ON CONFLICT DO NOTHING;
-END;
-
-CREATE TRIGGER search_after_subtitle_insert AFTER INSERT ON sidecar_files WHEN NEW.type = 'subtitle' BEGIN
-  INSERT INTO search_stale_directories VALUES (coalesce(NEW.source_id, ''), NEW.directory_path) ON CONFLICT DO NOTHING;
-END;
-
-CREATE TRIGGER search_after_subtitle_delete AFTER DELETE ON sidecar_files WHEN OLD.type = 'subtitle' BEGIN
-  INSERT INTO search_stale_directories VALUES (coalesce(OLD.source_id, ''), OLD.directory_path) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TABLE recent_searches (

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EmptyState, ErrorState, GridSkeleton, IconButton, Screen, StateFrame } from '../../components';
+import { useCollections } from '../../hooks/useCollections';
+import { useLayout } from '../../hooks/useLayout';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { CollectionCard } from './CollectionCard';
+import { ReorderList } from './ReorderList';
+
+const GAP = 12;
+const MIN_CARD_WIDTH = 230;
+
+function CollectionGrid({ collections, onCreate }) {
+  const { contentWidth, pageInset } = useLayout();
+  const insets = useScreenInsets();
+  const rowWidth = contentWidth - 2 * pageInset + GAP;
+  const cardWidth = Math.floor(rowWidth / Math.max(2, Math.floor(rowWidth / MIN_CARD_WIDTH))) - GAP;
+
+  if (collections.isPending) return <GridSkeleton shape="wide" />;
+  if (collections.isError || collections.data.length === 0) {
+    return (
+      <StateFrame>
+        {collections.isError ? (
+          <ErrorState title="Couldn’t load your collections" onRetry={collections.refetch} />
+        ) : (
+          <EmptyState
+            icon={Layers}
+            title="No collections yet"
+            message="A collection is a saved search that keeps itself up to date."
+            actionLabel="Make a collection"
+            onAction={onCreate}
+          />
+        )}
+      </StateFrame>
+    );
+  }
+  return (
+    <ScrollView
+      contentContainerStyle={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: GAP,
+        rowGap: 16,
+        paddingTop: 8,
+        paddingHorizontal: pageInset,
+        paddingBottom: insets.bottom + 24,
+      }}
+    >
+      {collections.data.map((collection) => (
+        <CollectionCard key={collection.id} collection={collection} width={cardWidth} />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** All collections, with a mode for putting them in order. */
+export function CollectionsScreen() {
+  const navigation = useNavigation();
+  const collections = useCollections();
+  const [isReordering, setIsReordering] = useState(false);
+  const createCollection = () => navigation.navigate('EditCollection');
+  const stopReordering = () => setIsReordering(false);
+
+  if (isReordering) {
+    return (
+      <Screen
+        title="Reorder"
+        onBack={stopReordering}
+        actions={<IconButton icon={Check} label="Done" variant="accent" onPress={stopReordering} />}
+      >
+        <ReorderList collections={collections.data} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Collections"
+      isScrollable={false}
+      actions={
+        <>
+          {collections.data?.length > 1 ? (
+            <IconButton icon={ArrowUpDown} label="Reorder" onPress={() => setIsReordering(true)} />
+          ) : null}
+          <IconButton icon={Plus} label="New collection" onPress={createCollection} />
+        </>
+      }
+    >
+      <CollectionGrid collections={collections} onCreate={createCollection} />
+    </Screen>
+  );
+}

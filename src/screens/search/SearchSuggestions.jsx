@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import Search from 'lucide-react-native/icons/search';
+import { ScrollView, View } from 'react-native';
+
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ErrorState,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components';
+import { EMPTY_CRITERIA } from '../../domain/search/criteria';
+import { useAction } from '../../hooks/useAction';
+import { useLayout } from '../../hooks/useLayout';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useGenres, useRecentSearches, useResultCount } from '../../hooks/useSearch';
+import { useServices } from '../../hooks/useServices';
+import { GenreTile, getGenreTileHeight } from './GenreTile';
+
+const GAP = 12;
+const MIN_TILE_WIDTH = 220;
+const SKELETON_TILE_COUNT = 8;
+
+function RecentSearches({ onSearch }) {
+  const { data: queries = [] } = useRecentSearches();
+  const clearing = useAction(useServices().recentSearches.clearQueries);
+  if (queries.length === 0) return null;
+  return (
+    <View>
+      <View className="flex-row items-center justify-between">
+        <SectionHeader title="Recent" />
+        <Button
+          label="Clear"
+          aria-label="Clear recent searches"
+          variant="text"
+          size="small"
+          className="-mr-2"
+          onPress={clearing.run}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        {queries.map((query) => (
+          <Chip
+            key={query}
+            label={query}
+            icon={History}
+            onPress={() => onSearch({ ...EMPTY_CRITERIA, query })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function NoGenres() {
+  const navigation = useNavigation();
+  const titleCount = useResultCount(EMPTY_CRITERIA);
+  if (titleCount.isPending) return null;
+  return titleCount.data === 0 ? (
+    <EmptyState
+      icon={Search}
+      title="Nothing to search yet"
+      message="Add some videos, and you can find them here by name, cast or episode."
+      actionLabel="Go to Library"
+      onAction={() => navigation.navigate('Library')}
+    />
+  ) : (
+    <EmptyState
+      icon={Search}
+      title="Find anything"
+      message="Type part of a name, an episode or a file name, or use the filters."
+    />
+  );
+}
+
+function Genres({ onSearch }) {
+  const genres = useGenres();
+  const { contentWidth, pageInset } = useLayout();
+  const rowWidth = contentWidth - 2 * pageInset + GAP;
+  const tileWidth = Math.floor(rowWidth / Math.max(2, Math.floor(rowWidth / MIN_TILE_WIDTH))) - GAP;
+  const gridStyle = { flexDirection: 'row', flexWrap: 'wrap', gap: GAP };
+
+  if (genres.isError) return <ErrorState title="Couldn’t load your genres" onRetry={genres.refetch} />;
+  if (genres.data?.length === 0) return <NoGenres />;
+  return (
+    <View className="gap-1">
+      <SectionHeader title="Browse by genre" />
+      {genres.isPending ? (
+        <SkeletonGroup style={gridStyle}>
+          {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+            <Skeleton
+              key={index}
+              className="rounded-card"
+              style={{ width: tileWidth, height: getGenreTileHeight(tileWidth) }}
+            />
+          ))}
+        </SkeletonGroup>
+      ) : (
+        <View style={gridStyle}>
+          {genres.data.map((genre) => (
+            <GenreTile
+              key={genre.name}
+              genre={genre}
+              width={tileWidth}
+              onPress={() => onSearch({ ...EMPTY_CRITERIA, filters: { genre: [genre.name] } })}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** What Search shows before typing: recent searches and genre tiles. `onSearch` takes criteria. */
+export function SearchSuggestions({ onSearch }) {
+  const { pageInset } = useLayout();
+  const insets = useScreenInsets();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 8,
+        paddingTop: 8,
+        paddingHorizontal: pageInset,
+        paddingBottom: insets.bottom + 24,
+      }}
+    >
+      <RecentSearches onSearch={onSearch} />
+      <Genres onSearch={onSearch} />
+    </ScrollView>
+  );
+}
