@@ -1,15 +1,5 @@
 /** Packages that ship only ES modules, which Jest has to transform. */
-const ESM_PACKAGES = [
-  '@exodus/bytes',
-  '@noble',
-  'media-captions',
-  'webdav',
-  'uuid',
-  'layerr',
-  'hot-patcher',
-  'url-join',
-  'iso-639-2',
-];
+const ESM_PACKAGES = ['@exodus/bytes', '@noble', 'media-captions', 'uuid', 'entities', 'iso-639-2'];
 
 /** Packages that ship untransformed React Native source. */
 const NATIVE_PACKAGES = [
@@ -18,7 +8,6 @@ const NATIVE_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
-  '@gorhom',
   '@shopify/flash-list',
   'nativewind',
   'standard-navigation',

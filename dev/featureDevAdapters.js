@@ -1,7 +1,15 @@
+import { createNearbyDevAdapters } from './nearby/createNearbyDevAdapters';
+import { createPlaybackDevAdapters } from './playback/createPlaybackDevAdapters';
+import { createScanDevAdapters } from './scan/createScanDevAdapters';
 import { createUploadDevAdapters } from './upload/createUploadDevAdapters';
 
 /**
  * Each factory takes `{ adapters, controls, isBrowser }` and returns adapters that are merged over
  * `adapters`, in this order.
  */
-export const DEV_ADAPTER_FACTORIES = [createUploadDevAdapters];
+export const DEV_ADAPTER_FACTORIES = [
+  createUploadDevAdapters,
+  createScanDevAdapters,
+  createPlaybackDevAdapters,
+  createNearbyDevAdapters,
+];

@@ -1,6 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+const MIN_REFETCH_INTERVAL_MS = 350;
+
 // The data is local: it is stale only after a change event, and is readable offline.
 const DEFAULT_OPTIONS = {
   queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -9,7 +11,7 @@ const DEFAULT_OPTIONS = {
 
 /**
  * Returns a QueryClient that refetches the queries whose key starts with a topic that `changes`
- * emits. Events that arrive during a refetch, as in a scan, are merged into one more refetch.
+ * emits. The first event refetches at once; a burst, as in a scan, is merged into a few a second.
  */
 export function useQueryClientForChanges(changes) {
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: DEFAULT_OPTIONS }));
@@ -26,6 +28,7 @@ export function useQueryClientForChanges(changes) {
         // Invalidation joins a first fetch that is in flight, which may have read the old rows.
         await queryClient.cancelQueries({ queryKey: [topic], type: 'active' });
         await queryClient.invalidateQueries({ queryKey: [topic] });
+        await new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS));
       }
       refetchingTopics.delete(topic);
     }
@@ -33,6 +36,7 @@ export function useQueryClientForChanges(changes) {
     const unsubscribe = changes.subscribe(refetchTopic);
     return () => {
       unsubscribe();
+      staleTopics.clear();
       queryClient.clear();
     };
   }, [changes, queryClient]);

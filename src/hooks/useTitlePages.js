@@ -8,14 +8,15 @@ const flattenPages = ({ pages }) => pages.flat();
  * Loads titles a page at a time, for TitleGrid. `data` is the flat list loaded so far.
  * @param {unknown[]} queryKey Starts with the topic that invalidates it.
  * @param {(page: { offset: number, limit: number }) => Promise<object[]>} loadPage
+ * @param {{ pageSize?: number }} [options]
  */
-export function useTitlePages(queryKey, loadPage) {
+export function useTitlePages(queryKey, loadPage, { pageSize = PAGE_SIZE } = {}) {
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => loadPage({ offset: pageParam, limit: PAGE_SIZE }),
+    queryFn: ({ pageParam }) => loadPage({ offset: pageParam, limit: pageSize }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE,
+      lastPage.length < pageSize ? undefined : lastOffset + pageSize,
     select: flattenPages,
     placeholderData: keepPreviousData,
   });

@@ -1,4 +1,14 @@
+import { ImportResultSheet } from '../screens/import/ImportResultSheet';
+import { NearbyListener } from '../screens/nearby/NearbyListener';
+import { PlaybackHost } from '../screens/player/PlaybackHost';
+
 /** App-wide layers, sheets and listeners, drawn above the root stack. */
 export function AppOverlays() {
-  return <></>;
+  return (
+    <>
+      <PlaybackHost />
+      <ImportResultSheet />
+      <NearbyListener />
+    </>
+  );
 }

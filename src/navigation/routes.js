@@ -1,3 +1,7 @@
+import { collectionsRoutes } from '../screens/collections/collectionsRoutes';
+import { nearbyRoutes } from '../screens/nearby/nearbyRoutes';
+import { playerRoutes } from '../screens/player/playerRoutes';
+import { settingsRoutes } from '../screens/settings/settingsRoutes';
 import { uploadRoutes } from '../screens/upload/uploadRoutes';
 import { libraryRoutes } from '../screens/library/libraryRoutes';
 
@@ -10,4 +14,11 @@ import { libraryRoutes } from '../screens/library/libraryRoutes';
  */
 
 /** @type {StackRoute[]} Every screen that is pushed above the tabs. */
-export const STACK_ROUTES = [...libraryRoutes, ...uploadRoutes];
+export const STACK_ROUTES = [
+  ...libraryRoutes,
+  ...uploadRoutes,
+  ...playerRoutes,
+  ...settingsRoutes,
+  ...nearbyRoutes,
+  ...collectionsRoutes,
+];

@@ -4,11 +4,11 @@ export function DetailHeaderActions({ fileId, variant }) {
 }
 
 /** LabelledActions between Mark seen and Fix match. */
-export function TitleActions({ detail }) {
+export function TitleActions({ detail, season }) {
   return <></>;
 }
 
 /** A 44 pt control at the end of an episode's row. */
-export function EpisodeActions({ episode }) {
+export function EpisodeActions({ fileId, name }) {
   return <></>;
 }

@@ -1,5 +1,85 @@
-import { Screen } from '../../components';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
+import { ErrorState, FloatingHeader, IconButton, Logo, Screen, TitleRow } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
+import { useHome } from '../../hooks/useLibrary';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useScrollPosition } from '../../hooks/useScrollPosition';
+import { ThemeScope } from '../../theme';
+import { AddVideosSheet } from './AddVideosSheet';
+import { ContinueWatchingRow } from './ContinueWatchingRow';
+import { EmptyLibrary } from './EmptyLibrary';
+import { Hero, useHeroHeight } from './Hero';
+import { LibrarySkeleton } from './LibrarySkeleton';
+import { LibraryBanners, LibraryHeaderActions, LibraryRows } from './LibrarySlots';
+
+function LibraryHeader({ isSolid }) {
+  const { hasRail } = useLayout();
+  const [isAdding, setIsAdding] = useState(false);
+  const variant = isSolid ? 'raised' : 'overlay';
+  return (
+    <FloatingHeader isSolid={isSolid}>
+      <ThemeScope scheme={isSolid ? undefined : 'dark'} pointerEvents="none" className="flex-1">
+        {hasRail ? null : <Logo hasName size={26} color={isSolid ? 'accentText' : 'white'} />}
+      </ThemeScope>
+      <LibraryHeaderActions variant={variant} />
+      <IconButton icon={Plus} label="Add videos" variant={variant} onPress={() => setIsAdding(true)} />
+      <AddVideosSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
+    </FloatingHeader>
+  );
+}
+
+function LibraryHome({ home }) {
+  const navigation = useNavigation();
+  const insets = useScreenInsets();
+  const { pageInset } = useLayout();
+  const scrollView = useRef(null);
+  const { scrollY, onScroll, isPastThreshold } = useScrollPosition(useHeroHeight() * 0.25);
+  useScrollToTop(scrollView);
+  const openGrid = (kind) => () => navigation.navigate('TitleGrid', { kind });
+  return (
+    <View className="flex-1">
+      <LibraryHeader isSolid={isPastThreshold} />
+      <Animated.ScrollView
+        ref={scrollView}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ gap: 8, paddingBottom: insets.bottom + 24 }}
+      >
+        <Hero title={home.hero} scrollY={scrollY} />
+        <View className="gap-2" style={{ paddingHorizontal: pageInset }}>
+          <LibraryBanners />
+        </View>
+        <ContinueWatchingRow titles={home.continueWatching} />
+        <TitleRow heading="Movies" titles={home.movies} onSeeAll={openGrid('movie')} />
+        <TitleRow heading="Series" titles={home.series} onSeeAll={openGrid('series')} />
+        <TitleRow
+          heading="Watchlist"
+          titles={home.watchlist}
+          onSeeAll={() => navigation.navigate('Watchlist')}
+        />
+        <LibraryRows />
+        <TitleRow heading="Other videos" shape="wide" titles={home.videos} onSeeAll={openGrid('video')} />
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+/** The Library tab: the hero and the rows, or the ways to add videos while there are none. */
 export function LibraryScreen() {
-  return <Screen isTab title="Library" />;
+  const home = useHome();
+  if (home.isPending) return <LibrarySkeleton />;
+  if (home.isError) {
+    return (
+      <Screen isTab title="Library">
+        <ErrorState title="Couldn’t load your library" onRetry={home.refetch} />
+      </Screen>
+    );
+  }
+  return home.data.hero ? <LibraryHome home={home.data} /> : <EmptyLibrary />;
 }

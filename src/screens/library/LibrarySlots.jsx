@@ -1,3 +1,5 @@
+import { CollectionsRow } from '../collections/CollectionsRow';
+
 /** Round buttons before Add in the header. `variant` is the IconButton variant that suits it. */
 export function LibraryHeaderActions({ variant }) {
   return <></>;
@@ -10,5 +12,9 @@ export function LibraryBanners() {
 
 /** Full-bleed rows between Watchlist and Other videos. */
 export function LibraryRows() {
-  return <></>;
+  return (
+    <>
+      <CollectionsRow />
+    </>
+  );
 }

@@ -9,11 +9,6 @@ export function MoreAccount() {
   return <></>;
 }
 
-/** MoreTiles after Watchlist and Liked. */
-export function MoreTiles() {
-  return <></>;
-}
-
 /** The rows of More: tools first (Downloads, Needs a match, Devices), then the app's own pages. */
 export function MoreRows() {
   const navigation = useNavigation();

@@ -8,10 +8,10 @@ export function MoreTile({ icon, tint, title, detail, onPress }) {
     <Touchable
       aria-label={detail ? `${title}, ${detail}` : title}
       onPress={onPress}
-      className="grow basis-auto gap-3 rounded-card border border-border bg-surface p-3"
+      className="min-w-[88px] flex-1 gap-3 rounded-card border border-border bg-surface p-3"
     >
       <IconTile icon={icon} tint={tint} size={34} />
-      <View className="min-w-16">
+      <View>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">
           {detail ?? ' '}

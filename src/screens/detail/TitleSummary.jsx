@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Heart from 'lucide-react-native/icons/heart';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { View } from 'react-native';
+
+import { Artwork, LabelledAction, Text, TitleBadges, TitlePlayButton } from '../../components';
+import { describeTitle } from '../../domain/describeTitle';
+import { useAction } from '../../hooks/useAction';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { TitleActions } from './DetailSlots';
+
+const MAX_DISPLAY_WORD_LENGTH = 11;
+const MAX_DISPLAY_NAME_LENGTH = 22;
+
+/** A long name or word is set smaller, so that it does not break beside the poster. */
+function fitsDisplaySize(name) {
+  return (
+    name.length <= MAX_DISPLAY_NAME_LENGTH &&
+    name.split(' ').every((word) => word.length <= MAX_DISPLAY_WORD_LENGTH)
+  );
+}
+
+function ActionRow({ detail, season }) {
+  const navigation = useNavigation();
+  const { viewing } = useServices();
+  const setListed = useAction((list, isListed) => viewing.setListed([detail.id], list, isListed));
+  const isSeen = detail.watchState === 'seen';
+  const toggleSeen = useAction(() => viewing.setTitlesSeen([detail.id], !isSeen));
+  return (
+    <View className="-mx-2 flex-row">
+      <LabelledAction
+        icon={Bookmark}
+        label="Watchlist"
+        isActive={detail.isInWatchlist}
+        isFilled={detail.isInWatchlist}
+        onPress={() => setListed.run('watchlist', !detail.isInWatchlist)}
+      />
+      <LabelledAction
+        icon={Heart}
+        label={detail.isLiked ? 'Liked' : 'Like'}
+        isActive={detail.isLiked}
+        isFilled={detail.isLiked}
+        onPress={() => setListed.run('liked', !detail.isLiked)}
+      />
+      <LabelledAction
+        icon={CircleCheck}
+        label={isSeen ? 'Seen' : 'Mark seen'}
+        isActive={isSeen}
+        onPress={toggleSeen.run}
+      />
+      <TitleActions detail={detail} season={season} />
+      <LabelledAction
+        icon={WandSparkles}
+        label="Fix match"
+        onPress={() => navigation.navigate('FixMatch', { titleId: detail.id })}
+      />
+    </View>
+  );
+}
+
+/** The poster, name and badges, the Play button and the row of actions. */
+export function TitleSummary({ detail, season }) {
+  const { width, isTablet } = useLayout();
+  const isNarrow = width < 360;
+  const phonePosterWidth = isNarrow ? 80 : 96;
+  const { resume } = detail;
+  return (
+    <View className="gap-3">
+      <View className="mb-1 flex-row items-end gap-4">
+        <View
+          accessible
+          role="img"
+          aria-label={detail.posterUri ? `Poster of ${detail.name}` : 'No poster'}
+          className="rounded-artwork"
+          style={{ boxShadow: '0 8px 24px rgba(0, 0, 0, 0.35)' }}
+        >
+          <Artwork
+            uri={detail.posterUri ?? detail.frameUri}
+            name={detail.name}
+            hasName={false}
+            radius={12}
+            width={isTablet ? 120 : phonePosterWidth}
+          />
+        </View>
+        <View className="flex-1 gap-1.5">
+          <Text role="heading" variant={fitsDisplaySize(detail.name) && !isNarrow ? 'display' : 'title'}>
+            {detail.name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {describeTitle(detail)}
+          </Text>
+          <TitleBadges title={detail} />
+        </View>
+      </View>
+      <TitlePlayButton title={detail} />
+      {resume.isFromOtherDevice ? (
+        <Text variant="caption" color="muted" className="text-center">
+          Where you stopped on {resume.deviceName ?? 'another device'}
+        </Text>
+      ) : null}
+      <ActionRow detail={detail} season={season} />
+    </View>
+  );
+}
