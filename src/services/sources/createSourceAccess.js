@@ -11,29 +11,33 @@ export function createSourceAccess({ database, secureStore, sourceProviders, cha
     return provider;
   }
 
+  /**
+   * Rejects with `notFound`.
+   *
+   * @returns {Promise<{
+   *   source: import('../database/repositories/sourceRepository').Source,
+   *   provider: import('./SourceProvider').SourceProvider,
+   *   connection: import('./SourceProvider').SourceConnection,
+   * }>}
+   */
+  async function loadSource(sourceId) {
+    const source = await findSource(database, sourceId);
+    if (!source) throw new AppError('notFound', `No such source: sourceId=${sourceId}`);
+    const credentials = JSON.parse(await secureStore.getItem(getCredentialsKey(sourceId)));
+    return { source, provider: getProvider(source.type), connection: { config: source.config, credentials } };
+  }
+
   return {
     providers: sourceProviders,
     getProvider,
+    loadSource,
 
-    /**
-     * Rejects with `notFound` or `sourcePaused`.
-     *
-     * @returns {Promise<{
-     *   source: import('../database/repositories/sourceRepository').Source,
-     *   provider: import('./SourceProvider').SourceProvider,
-     *   connection: import('./SourceProvider').SourceConnection,
-     * }>}
-     */
+    /** Like `loadSource`, for reading the source's files: it also rejects with `sourcePaused`. */
     async openSource(sourceId) {
-      const source = await findSource(database, sourceId);
-      if (!source) throw new AppError('notFound', `No such source: sourceId=${sourceId}`);
-      if (source.isPaused) throw new AppError('sourcePaused', `The source is paused: sourceId=${sourceId}`);
-      const credentials = JSON.parse(await secureStore.getItem(getCredentialsKey(sourceId)));
-      return {
-        source,
-        provider: getProvider(source.type),
-        connection: { config: source.config, credentials },
-      };
+      const access = await loadSource(sourceId);
+      if (access.source.isPaused)
+        throw new AppError('sourcePaused', `The source is paused: sourceId=${sourceId}`);
+      return access;
     },
 
     /** Removes the stored credentials if `credentials` is null. */

@@ -90,8 +90,8 @@ export function createWebDavProvider(adapters) {
     },
 
     /** Requests one byte first, so native players never carry credentials through a redirect. */
-    async getStreamUrl(connection, path) {
-      const request = createRangeRequest(connection, path, 0, 1);
+    async getStreamUrl(connection, path, { signal } = {}) {
+      const request = { ...createRangeRequest(connection, path, 0, 1), signal };
       const url = await client.sendRequest(connection, request, async (response, finalUrl) => {
         await readRangeResponse(response, finalUrl, 0, 1);
         return finalUrl;

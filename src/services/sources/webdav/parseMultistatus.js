@@ -39,7 +39,7 @@ function isSafeName(name) {
  *
  * @param {string} xml
  * @param {string} directoryUrl The URL that was listed.
- * @returns {import('../SourceProvider').SourceEntry[]}
+ * @returns {import('../SourceProvider').DirectoryEntry[]}
  */
 export function parseMultistatus(xml, directoryUrl) {
   const responses = CLOSING_TAG_PATTERN.test(xml) && parser.parse(xml).multistatus?.response;

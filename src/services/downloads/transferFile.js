@@ -1,0 +1,111 @@
+import { AppError } from '../../domain/AppError';
+import { RESERVED_BYTES } from '../import/createImportStore';
+
+const MIB = 1024 * 1024;
+/** The most that a pause or a killed app loses. It fits into RESERVED_BYTES while it is stored twice. */
+const FOREGROUND_SEGMENT_BYTES = 32 * MIB;
+/** iOS wakes a suspended app once per segment, and delays each further request that it starts. */
+const BACKGROUND_SEGMENT_BYTES = 512 * MIB;
+const COPY_BLOCK_BYTES = 4 * MIB;
+const MAX_ATTEMPT_COUNT = 3;
+
+/** Resolves to the free bytes that remain after `sizeBytes`, or rejects with `insufficientSpace`. */
+export async function getSpareBytes(fileSystem, sizeBytes) {
+  const freeBytes = Math.max((await fileSystem.getFreeBytes()) - RESERVED_BYTES, 0);
+  if (sizeBytes <= freeBytes) return freeBytes - sizeBytes;
+  const message = `Not enough space: sizeBytes=${sizeBytes}, freeBytes=${freeBytes}`;
+  throw new AppError('insufficientSpace', message, { sizeBytes, freeBytes });
+}
+
+async function appendFile(fileSystem, fromPath, toPath) {
+  const reader = await fileSystem.openReader(fileSystem.getUri(fromPath));
+  const appender = await fileSystem.openAppender(toPath);
+  try {
+    for (let offset = 0; offset < reader.sizeBytes; offset += COPY_BLOCK_BYTES) {
+      await appender.append(await reader.readBytes(offset, COPY_BLOCK_BYTES));
+    }
+  } finally {
+    await appender.close();
+    await reader.close();
+  }
+}
+
+/**
+ * Completes the file at `partialPath`, one ranged request at a time. The partial file is the whole resume state, so
+ * a killed app continues too, and no credentials are stored with it, as they would be in iOS's resume data.
+ *
+ * @param {{ fileSystem: object, downloader: import('../sources/sourcesAdapters').Downloader }} adapters
+ * @param {object} transfer
+ * @param {string} transfer.partialPath
+ * @param {string} transfer.segmentPath
+ * @param {number} transfer.sizeBytes
+ * @param {number | null} transfer.modifiedAt The validator for If-Range. Without one, the file is fetched whole.
+ * @param {() => Promise<import('../sources/SourceProvider').StreamUrl>} transfer.getStream
+ * @param {() => boolean} transfer.isForeground
+ * @param {(receivedBytes: number) => void} transfer.onProgress
+ * @param {AbortSignal} transfer.signal
+ */
+export async function transferFile({ fileSystem, downloader }, transfer) {
+  const { partialPath, segmentPath, sizeBytes, modifiedAt, getStream, isForeground, onProgress, signal } =
+    transfer;
+
+  async function chooseSegmentLength(offset) {
+    const spareBytes = await getSpareBytes(fileSystem, sizeBytes - offset);
+    if (!modifiedAt) return sizeBytes;
+    const preferredLength = isForeground() ? 0 : Math.min(spareBytes, BACKGROUND_SEGMENT_BYTES);
+    return Math.min(Math.max(preferredLength, FOREGROUND_SEGMENT_BYTES), sizeBytes - offset);
+  }
+
+  function getRangeHeaders(offset, length) {
+    if (length === sizeBytes) return {};
+    return {
+      Range: `bytes=${offset}-${offset + length - 1}`,
+      'If-Range': new Date(modifiedAt).toUTCString(),
+    };
+  }
+
+  async function fetchSegment(offset, length, attemptCount = 1) {
+    const { url, headers } = await getStream();
+    try {
+      await downloader.downloadFile({
+        url,
+        headers: { ...headers, ...getRangeHeaders(offset, length), 'Accept-Encoding': 'identity' },
+        path: segmentPath,
+        onProgress: (receivedBytes) => onProgress(Math.min(offset + receivedBytes, sizeBytes)),
+        signal,
+      });
+    } catch (cause) {
+      if (!signal.aborted && attemptCount < MAX_ATTEMPT_COUNT)
+        return fetchSegment(offset, length, attemptCount + 1);
+      throw new AppError('unreachable', `The transfer broke off: offset=${offset}, length=${length}`, {
+        cause,
+      });
+    }
+  }
+
+  /** The downloader does not report the status, so a 200 with the whole file is told from a 206 by its size. */
+  async function storeSegment(offset, length) {
+    const receivedBytes = await fileSystem.getSize(segmentPath);
+    if (receivedBytes !== length && receivedBytes !== sizeBytes) {
+      throw new AppError('fileChanged', `Unexpected size: length=${length}, receivedBytes=${receivedBytes}`);
+    }
+    if (offset === 0 || receivedBytes === sizeBytes) await fileSystem.move(segmentPath, partialPath);
+    else await appendFile(fileSystem, segmentPath, partialPath);
+  }
+
+  if (!modifiedAt) await fileSystem.remove(partialPath);
+  // A killed app leaves its last segment behind, where it would count against the free space.
+  await fileSystem.remove(segmentPath);
+  let offset = (await fileSystem.getSize(partialPath)) ?? 0;
+  while (offset < sizeBytes) {
+    onProgress(offset);
+    const length = await chooseSegmentLength(offset);
+    try {
+      await fetchSegment(offset, length);
+      await storeSegment(offset, length);
+    } finally {
+      await fileSystem.remove(segmentPath);
+    }
+    offset = await fileSystem.getSize(partialPath);
+  }
+}
