@@ -36,6 +36,7 @@ export const DIRECTORY_SIDECAR_NAMES = [
   ...new Set([MOVIE_ROLES, SERIES_ROLES].flatMap(Object.values).flatMap(({ names }) => names)),
 ];
 
+const ROLE_SUFFIX = /[.-][a-z]+$/;
 const PART_SUFFIX = /[ ._-]+(?:cd|dvd|disc|disk|part|pt) ?\d+$/i;
 
 /** Tells whether a file such as `poster.jpg` describes its directory and not one video. */
@@ -48,4 +49,14 @@ export function listVideoStems(path) {
   const stem = getStem(path);
   const stems = [stem, stem.replace(PART_SUFFIX, '')];
   return [...new Set(stems.flatMap((candidate) => [candidate.normalize('NFC'), candidate.normalize('NFD')]))];
+}
+
+/** Returns the images of one directory that can be artwork of it or of its videos, and so none of a photo album's. */
+export function selectArtwork(images, videos) {
+  if (images.length === 0) return [];
+  const videoStems = new Set(videos.flatMap(({ path }) => listVideoStems(path.toLowerCase())));
+  return images.filter(({ name }) => {
+    const stem = getStem(name).toLowerCase();
+    return isDirectorySidecar(name) || videoStems.has(stem) || videoStems.has(stem.replace(ROLE_SUFFIX, ''));
+  });
 }

@@ -1,4 +1,5 @@
 import { getFileType, isSystemName } from '../fileTypes';
+import { selectArtwork } from '../metadata/sidecarNames';
 import { parseMediaPath } from '../naming/parseMediaPath';
 import { getExtension, joinPath } from '../paths';
 
@@ -21,7 +22,7 @@ const UNSUPPORTED_VIDEO_EXTENSIONS = [
 const isSample = (path) => /sample/i.test(path) && parseMediaPath(path).extraType === 'sample';
 
 /**
- * Sorts the entries of one directory by what a scan does with them. Hidden and system entries are dropped.
+ * Sorts the entries of one directory by what a scan does with them. Hidden and system entries and photos are dropped.
  *
  * @param {string} directoryPath
  * @param {import('../../services/sources/SourceProvider').DirectoryEntry[]} entries
@@ -34,6 +35,7 @@ const isSample = (path) => /sample/i.test(path) && parseMediaPath(path).extraTyp
  */
 export function classifyEntries(directoryPath, entries) {
   const result = { directoryPaths: [], videos: [], sidecars: [], skipped: [] };
+  const images = [];
   for (const { name, isDirectory, sizeBytes, modifiedAt = null } of entries) {
     if (isSystemName(name)) continue;
     const path = joinPath(directoryPath, name);
@@ -41,12 +43,13 @@ export function classifyEntries(directoryPath, entries) {
     if (isDirectory) result.directoryPaths.push(path);
     else if (fileType === 'video' && isSample(path)) result.skipped.push({ path, reason: 'sample' });
     else if (fileType === 'video') result.videos.push({ path, sizeBytes, modifiedAt });
+    else if (fileType === 'image') images.push({ name, sizeBytes, modifiedAt });
     else if (fileType) result.sidecars.push({ name, sizeBytes, modifiedAt });
     else if (UNSUPPORTED_VIDEO_EXTENSIONS.includes(getExtension(name))) {
       result.skipped.push({ path, reason: 'unsupportedType' });
     }
   }
-  return result;
+  return { ...result, sidecars: [...result.sidecars, ...selectArtwork(images, result.videos)] };
 }
 
 /** Tells whether `video` is as it was when `stored` was recorded, so that its bytes need no reading. */

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AppError } from '../../domain/AppError';
 import { getSourceAvailability } from '../../domain/availability';
 import { parseNfo } from '../../domain/metadata/parseNfo';
@@ -14,6 +15,15 @@ const LASTING_ERROR_CODES = ['fileTooLarge', 'permissionDenied', 'invalidNfo'];
  */
 export function createSidecarLoader({ database, mediaAccess, sourceAccess, connectivity, artworkStore }) {
   const yieldIfDue = createYielder();
+  const enqueueParse = pLimit(1);
+
+  /** Detecting an NFO's encoding takes tens of milliseconds, so the event loop runs between any two. */
+  function parseInTurn(bytes) {
+    return enqueueParse(async () => {
+      await yieldIfDue();
+      return parseNfo(bytes);
+    });
+  }
 
   /** Marking the source spares the rest of the queue a timeout each. */
   async function updateSourceStatus(sourceId) {
@@ -37,9 +47,7 @@ export function createSidecarLoader({ database, mediaAccess, sourceAccess, conne
   async function readSidecar(sidecar, parse = (bytes) => bytes) {
     await assertAvailable(sidecar);
     try {
-      const bytes = await mediaAccess.readSidecar(sidecar);
-      await yieldIfDue();
-      return parse(bytes);
+      return await parse(await mediaAccess.readSidecar(sidecar));
     } catch (error) {
       if (LASTING_ERROR_CODES.includes(error.code)) {
         await saveSidecarResult(database, sidecar, { errorCode: error.code });
@@ -55,7 +63,7 @@ export function createSidecarLoader({ database, mediaAccess, sourceAccess, conne
 
   async function loadRecords(sidecar) {
     if (sidecar.errorCode || sidecar.records) return sidecar.records ?? [];
-    const records = await readSidecar(sidecar, parseNfo);
+    const records = await readSidecar(sidecar, parseInTurn);
     if (records) await saveSidecarResult(database, sidecar, { records });
     return records ?? [];
   }

@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import { findMatch } from '../../domain/library/matching';
+import { listStoredArtwork } from '../../domain/library/metadataLayers';
 import { createSingleFlight, runInBackground } from '../backgroundTasks';
 import {
   deleteLookup,
@@ -7,11 +9,14 @@ import {
   queueProviderLookupsOfAllTitles,
 } from '../database/repositories/metadataRepository';
 import { findTitleHeader, listTitleHeaders } from '../database/repositories/titleRepository';
+import { createYielder } from '../scan/createYielder';
 
 const BATCH_SIZE = 25;
+/** Local lookups wait on a round trip for each sidecar, and each may hold one decoded image. */
+const CONCURRENCY_BY_ORIGIN = { local: 3, provider: 1 };
 const RETRY_DELAY_MS = 60_000;
 
-/** After these failures a lookup stays queued. */
+/** A lookup stays queued after any failure. These are expected, so they are not logged. */
 const TEMPORARY_ERROR_CODES = ['unreachable', 'authExpired', 'needsConnection', 'sourcePaused'];
 
 /** Works through the stored queue of metadata lookups, which therefore survives being offline and a restart. */
@@ -44,8 +49,9 @@ export function createLookupService({
         metadata: await getMetadata({ title, language: settings.store.getState().metadataLanguage }),
       };
     } catch (error) {
-      if (TEMPORARY_ERROR_CODES.includes(error.code)) return null;
-      throw error;
+      if (error.code === 'databaseClosed') throw error;
+      if (!TEMPORARY_ERROR_CODES.includes(error.code)) console.error(error);
+      return null;
     }
   }
 
@@ -54,7 +60,10 @@ export function createLookupService({
     for (const { lookup, metadata } of results) {
       await deleteLookup(transaction, lookup.id);
       // The title may have been deleted or merged during the lookup.
-      if (!(await findTitleHeader(transaction, lookup.titleId))) continue;
+      if (!(await findTitleHeader(transaction, lookup.titleId))) {
+        writes.push({ titleId: lookup.titleId, unusedPaths: listStoredArtwork({ [origin]: metadata }) });
+        continue;
+      }
       const isEmpty =
         origin === 'local' &&
         !metadata &&
@@ -69,6 +78,8 @@ export function createLookupService({
 
   /** Resolves to true if a lookup has to wait. */
   async function processQueue(origin, getMetadata) {
+    const limit = pLimit(CONCURRENCY_BY_ORIGIN[origin]);
+    const yieldIfDue = createYielder();
     let hasWaitingLookups = false;
     let lookups = await listLookups(database, { origin, afterId: 0, limit: BATCH_SIZE });
     while (lookups.length > 0) {
@@ -76,13 +87,17 @@ export function createLookupService({
         database,
         lookups.map(({ titleId }) => titleId),
       );
-      const results = [];
-      for (const lookup of lookups) {
-        const title = titles.find(({ id }) => id === lookup.titleId);
-        const result = title && (await fetchMetadata(lookup, title, getMetadata));
-        if (result) results.push(result);
-        else hasWaitingLookups = true;
-      }
+      const outcomes = await Promise.all(
+        lookups.map((lookup) =>
+          limit(async () => {
+            await yieldIfDue();
+            const title = titles.find(({ id }) => id === lookup.titleId);
+            return title && fetchMetadata(lookup, title, getMetadata);
+          }),
+        ),
+      );
+      const results = outcomes.filter(Boolean);
+      hasWaitingLookups ||= results.length < lookups.length;
       await metadataWriter.commitWrites((transaction) => storeResults(transaction, origin, results));
       // One outage holds up all lookups of a searchable provider.
       if (origin === 'provider' && results.length === 0) break;
@@ -93,8 +108,7 @@ export function createLookupService({
 
   const processLookups = createSingleFlight(async () => {
     clearTimeout(retryTimer);
-    const isLocalWaiting =
-      localMetadataProvider && (await processQueue('local', localMetadataProvider.getMetadata));
+    const isLocalWaiting = await processQueue('local', localMetadataProvider.getMetadata);
     const canSearch = metadataProvider && connectivity.store.getState().isInternetReachable;
     const isSearchWaiting = canSearch && (await processQueue('provider', searchMetadata));
     if ((isLocalWaiting || isSearchWaiting) && unsubscribers.length > 0)
