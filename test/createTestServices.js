@@ -6,6 +6,7 @@ import { createLocalServerTestAdapters } from './localServer/createLocalServerTe
 import { createNearbyTestAdapters } from './nearby/createNearbyTestAdapters';
 import { createPlaybackTestAdapters } from './playback/createPlaybackTestAdapters';
 import { createScanTestAdapters } from './scan/createScanTestAdapters';
+import { createSourcesTestAdapters } from './sources/createSourcesTestAdapters';
 
 /** Each takes the adapters of those before it. */
 const FEATURE_FACTORIES = [
@@ -13,6 +14,7 @@ const FEATURE_FACTORIES = [
   createPlaybackTestAdapters,
   createScanTestAdapters,
   createNearbyTestAdapters,
+  createSourcesTestAdapters,
 ];
 
 /** Returns the adapters of one device with empty storage. `rootDirectory` is the app's private directory. */

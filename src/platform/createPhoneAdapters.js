@@ -3,12 +3,14 @@ import { createLocalServerAdapters } from './localServer/createLocalServerAdapte
 import { createNearbyAdapters } from './nearby/createNearbyAdapters';
 import { createPlaybackAdapters } from './playback/createPlaybackAdapters';
 import { createScanAdapters } from './scan/createScanAdapters';
+import { createSourcesAdapters } from './sources/createSourcesAdapters';
 
 /** Each takes the adapters of those before it. */
 const FEATURE_FACTORIES = [
   createCoreAdapters,
   createLocalServerAdapters,
   createScanAdapters,
+  createSourcesAdapters,
   createPlaybackAdapters,
   createNearbyAdapters,
 ];

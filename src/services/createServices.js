@@ -7,6 +7,7 @@ import { createNearbyServices } from './nearby/createNearbyServices';
 import { createPlaybackServices } from './playback/createPlaybackServices';
 import { createScanServices } from './scan/createScanServices';
 import { createSearchServices } from './search/createSearchServices';
+import { createSourcesServices } from './sources/createSourcesServices';
 import { createUploadServices } from './upload/createUploadServices';
 
 /** Each takes the adapters and the services of those before it. */
@@ -17,6 +18,7 @@ const FEATURE_FACTORIES = [
   createLocalServerServices,
   createUploadServices,
   createScanServices,
+  createSourcesServices,
   createSearchServices,
   createPlaybackServices,
   createNearbyServices,
@@ -35,12 +37,24 @@ export function createServices(adapters) {
   const allServices = Object.values(features);
   const { database } = features;
   const { platformName, clock, appState, filePicker, keepAwake, systemSettings } = adapters;
+  let opening = null;
   let isStarted = false;
 
-  /** Rejects with `databaseKeyMissing`, `databaseTooNew` or `databaseUnreadable`. */
-  async function openLibrary() {
+  async function loadServices() {
     await database.open();
     for (const service of allServices) await service.load?.();
+  }
+
+  /**
+   * Opens the library once, whether the screens or a background task ask first. Rejects with `databaseKeyMissing`,
+   * `databaseTooNew` or `databaseUnreadable`, and may then be called again.
+   */
+  function openLibrary() {
+    opening ??= loadServices().catch((error) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
   }
 
   return {
@@ -56,6 +70,7 @@ export function createServices(adapters) {
     /** Sets the database aside and opens an empty one. Imported videos return to the library at `start`. */
     async resetLibrary() {
       await database.setAside();
+      opening = null;
       await openLibrary();
     },
 
@@ -69,6 +84,7 @@ export function createServices(adapters) {
       isStarted = false;
       for (const service of [...allServices].reverse()) await service.stop?.();
       await database.close();
+      opening = null;
     },
   };
 }

@@ -2,6 +2,7 @@ import { AppError } from '../../domain/AppError';
 import { compareAvailability, getSourceAvailability, hasRouteToSource } from '../../domain/availability';
 import { isNamedAfterVideo, MAX_SIDECAR_BYTES, SUBTITLE_DIRECTORY_NAMES } from '../../domain/fileTypes';
 import { joinPath } from '../../domain/paths';
+import { listDownloadedSubtitles } from '../database/repositories/downloadRepository';
 import { listLocationsInDirectory, listLocationsOfFiles } from '../database/repositories/locationRepository';
 import { findMediaFile } from '../database/repositories/mediaFileRepository';
 import { listSidecars } from '../database/repositories/sidecarRepository';
@@ -87,7 +88,10 @@ export function createMediaAccess({ database, fileSystem, sourceAccess, connecti
     /** @returns {Promise<import('../database/repositories/sidecarRepository').Sidecar[]>} */
     async listSubtitleFiles(fileId) {
       const locations = await listLocationsOfFiles(database, [fileId]);
-      const subtitles = (await Promise.all(locations.map(listSubtitlesBeside))).flat();
+      const subtitles = [
+        ...(await listDownloadedSubtitles(database, fileId)),
+        ...(await Promise.all(locations.map(listSubtitlesBeside))).flat(),
+      ];
       return subtitles.filter(
         ({ name }, index) => subtitles.findIndex((other) => other.name === name) === index,
       );
