@@ -1,5 +1,9 @@
 import { createSingleFlight, runInBackground } from '../backgroundTasks';
-import { insertFrameFailure, listFilesNeedingFrame } from '../database/repositories/frameRepository';
+import {
+  detachFramesOfAbsentFiles,
+  insertFrameFailure,
+  listFilesNeedingFrame,
+} from '../database/repositories/frameRepository';
 import { findMediaFile } from '../database/repositories/mediaFileRepository';
 import { createArtworkStore } from './createArtworkStore';
 
@@ -50,6 +54,7 @@ export function createFrameService(context) {
 
   const extractMissingFrames = createSingleFlight(async () => {
     await metadata.processLookups();
+    for (const path of await database.transaction(detachFramesOfAbsentFiles)) await fileSystem.remove(path);
     let afterRowId = 0;
     while (canContinue()) {
       const includesRemote = connectivity.store.getState().isWifi;

@@ -82,3 +82,15 @@ it('leaves no frame behind when the title is deleted', async () => {
   await services.library.deleteTitles([(await getOnlyTitle(services)).id]);
   expect(await services.adapters.fileSystem.listNames('artwork')).toEqual([]);
 });
+
+it('removes the frame of a video that left its source', async () => {
+  const { services, extractFrames, removePath, scan } = await createFrameSource({
+    'a.mp4': null,
+    'b.mkv': null,
+  });
+  await extractFrames();
+  removePath('a.mp4');
+  await scan();
+  await extractFrames();
+  expect(await services.adapters.fileSystem.listNames('artwork')).toEqual([]);
+});

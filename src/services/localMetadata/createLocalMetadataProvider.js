@@ -15,6 +15,8 @@ import {
   listSidecarsByPrefix,
   listTitleVideos,
 } from '../database/repositories/localMetadataRepository';
+import { listMediaFilesOfTitle } from '../database/repositories/mediaFileRepository';
+import { loadMetadataLayers } from '../database/repositories/metadataRepository';
 import { createArtworkStore } from './createArtworkStore';
 import { createSidecarLoader } from './createSidecarLoader';
 
@@ -56,6 +58,14 @@ export function createLocalMetadataProvider(context) {
     return ownDirectories;
   }
 
+  /** A download outlives its source and the source's sidecars, and keeps what they said. */
+  async function loadDownloadMetadata(titleId) {
+    const hasDownload = (await listMediaFilesOfTitle(database, titleId)).some(
+      ({ downloadPath }) => downloadPath,
+    );
+    return hasDownload ? ((await loadMetadataLayers(database, titleId)).local ?? null) : null;
+  }
+
   async function describeEpisodes(titleId, video, findSidecars) {
     const records = await loadFirstRecords(findSidecars(EPISODE_ROLES.nfo, [video]), 'episode');
     const still = await loadFirstImage(findSidecars(EPISODE_ROLES.still, [video]), {
@@ -73,6 +83,7 @@ export function createLocalMetadataProvider(context) {
     async getMetadata({ title }) {
       if (title.kind === 'extra') return null;
       const videos = await listTitleVideos(database, title.id);
+      if (videos.length === 0) return loadDownloadMetadata(title.id);
       const titleVideos = selectDescribingVideos(videos);
       const directories = listTitleDirectories(titleVideos);
       const sidecars = await listSidecarsByPrefix(database, listSidecarPrefixes(videos, directories));

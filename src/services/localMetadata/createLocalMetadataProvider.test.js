@@ -252,6 +252,30 @@ describe('failures', () => {
   });
 });
 
+describe('a movie that left its source', () => {
+  async function removeScannedMovie({ downloadPath }) {
+    const { services, sourceId, removePath } = await scanFiles({
+      'A/a.mp4': null,
+      'A/poster.jpg': createImageBytes('kept'),
+    });
+    await services.catalog.updateFile((await getOnlyTitle(services)).resume.fileId, { downloadPath });
+    removePath('A');
+    await services.scanner.confirmEmptyRoot(sourceId);
+    await services.metadata.processLookups();
+    return services;
+  }
+
+  it('keeps its poster if it was downloaded', async () => {
+    expect(await listPosterLabels(await removeScannedMovie({ downloadPath: 'downloads/a.mp4' }))).toEqual([
+      'kept',
+    ]);
+  });
+
+  it('otherwise leaves no artwork behind', async () => {
+    expect(await listArtworkNames(await removeScannedMovie({ downloadPath: null }))).toEqual([]);
+  });
+});
+
 describe('imported sidecars', () => {
   async function importFiles(services, files) {
     await services.importer.importFiles(

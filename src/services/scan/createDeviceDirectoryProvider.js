@@ -2,6 +2,10 @@ import { AppError } from '../../domain/AppError';
 
 export const DEVICE_DIRECTORY_TYPE = 'deviceDirectory';
 
+const rejectAsNotFound = (path) => (cause) => {
+  throw new AppError('notFound', `File is absent or inaccessible: path=${path}`, { cause });
+};
+
 /**
  * A directory on the device, whose videos play in place.
  *
@@ -32,9 +36,7 @@ export function createDeviceDirectoryProvider({ deviceDirectories, fileSystem })
     },
 
     async readBytes(connection, path, offset, length) {
-      const reader = await fileSystem.openReader(getUri(connection, path)).catch((cause) => {
-        throw new AppError('notFound', `File is absent or inaccessible: path=${path}`, { cause });
-      });
+      const reader = await fileSystem.openReader(getUri(connection, path)).catch(rejectAsNotFound(path));
       try {
         return await reader.readBytes(offset, length);
       } finally {
@@ -43,7 +45,9 @@ export function createDeviceDirectoryProvider({ deviceDirectories, fileSystem })
     },
 
     async getStreamUrl(connection, path) {
-      return { url: getUri(connection, path), headers: {}, credentials: null };
+      const url = getUri(connection, path);
+      await fileSystem.getUriSize(url).catch(rejectAsNotFound(path));
+      return { url, headers: {}, credentials: null };
     },
   };
 }

@@ -34,3 +34,9 @@ it('labels a source with the name of the picked directory', async () => {
 it('authorizes nothing when the picker is dismissed', async () => {
   expect(await createProvider(null).authorizeSource()).toBeNull();
 });
+
+it('gives no stream for a file that is gone', async () => {
+  const provider = createProvider(createTemporaryDirectory());
+  const connection = await provider.authorizeSource();
+  await expect(provider.getStreamUrl(connection, 'gone.mp4')).rejects.toMatchObject({ code: 'notFound' });
+});

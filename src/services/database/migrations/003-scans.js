@@ -23,4 +23,5 @@ CREATE INDEX sidecar_files_by_name ON sidecar_files (source_id, directory_path, 
 CREATE TABLE frame_failures (
   file_id TEXT PRIMARY KEY REFERENCES media_files (id) ON DELETE CASCADE
 ) WITHOUT ROWID;
+CREATE INDEX media_files_with_unused_frame ON media_files (frame_path) WHERE is_present = 0 AND frame_path IS NOT NULL;
 `;

@@ -34,3 +34,11 @@ export function insertFrameFailure(executor, fileId) {
     fileId,
   ]);
 }
+
+/** Takes the frames from the files that are no longer in the library. Returns their paths. */
+export async function detachFramesOfAbsentFiles(transaction) {
+  const condition = 'is_present = 0 AND frame_path IS NOT NULL';
+  const rows = await transaction.all(`SELECT frame_path AS path FROM media_files WHERE ${condition}`);
+  if (rows.length > 0) await transaction.run(`UPDATE media_files SET frame_path = NULL WHERE ${condition}`);
+  return rows.map(({ path }) => path);
+}
