@@ -29,7 +29,7 @@ async function createPreviewImage(uri, positionSec) {
 
 /** The phone's expo-video adapter on the library's web build. */
 export function createBrowserEngine() {
-  const engine = createExpoVideoEngine();
+  const engine = createExpoVideoEngine({ supportsPictureInPicture: document.pictureInPictureEnabled });
   return {
     ...engine,
     createPlayer: (options, listener) => ({

@@ -23,11 +23,11 @@ function ExpoVideoSurface({ player, contentFit, width, height }) {
  *
  * @returns {import('../../services/playback/PlayerEngine').PlayerEngine}
  */
-export function createExpoVideoEngine() {
+export function createExpoVideoEngine({ supportsPictureInPicture = isPictureInPictureSupported() } = {}) {
   return {
     name: 'system',
     capabilities: {
-      pictureInPicture: isPictureInPictureSupported(),
+      pictureInPicture: supportsPictureInPicture,
       scrubPreviews: true,
       externalPlayback: Platform.OS === 'ios',
       requestHeaders: true,

@@ -9,6 +9,10 @@ import { stripMarkup } from './stripMarkup';
 
 /** @typedef {{ startSec: number, endSec: number, text: string }} Cue */
 
+/** Without a JIT, chardet takes over a second for the subtitles of a feature film. */
+const DETECTION_SAMPLE_BYTES = 8192;
+/** A wrong code page leaves many characters undecodable; a damaged file leaves a few. */
+const MAX_UNDECODABLE_RATIO = 0.02;
 const ASS_SECTION_PATTERN = /^[ \t]*\[(?:Script Info|Events)\]/im;
 
 /** Throws AppError `fileTooLarge` when `sizeBytes` exceeds the limit. */
@@ -26,8 +30,16 @@ function createEncodingError(fileName, cause) {
 }
 
 function decodeText(bytes, fileName) {
+  // ASCII is the same in every candidate encoding, so the sample starts at the first byte that is not.
+  const sampleStart = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
   try {
-    return legacyHookDecode(bytes, chardet.detect(bytes));
+    return legacyHookDecode(
+      bytes,
+      chardet.detect(bytes.subarray(sampleStart, sampleStart + DETECTION_SAMPLE_BYTES)),
+    );
   } catch (cause) {
     throw createEncodingError(fileName, cause);
   }
@@ -46,6 +58,8 @@ export async function parseSubtitleFile(bytes, fileName) {
   assertSubtitleSize(bytes.length, fileName);
 
   const text = decodeText(bytes, fileName).trimStart();
+  if (text.split('\uFFFD').length - 1 > text.length * MAX_UNDECODABLE_RATIO)
+    throw createEncodingError(fileName);
   const lines = text.split(/\r*\n|\r/);
   const parsedCues = ASS_SECTION_PATTERN.test(text) ? parseAssEvents(lines) : parseCueBlocks(lines);
   for (const cue of parsedCues) cue.text = stripMarkup(cue.text);

@@ -52,6 +52,10 @@ describe('SRT', () => {
     ]);
   });
 
+  it('removes control characters', async () => {
+    expect(await parseTexts(createSrt('Hold\ton\0'))).toEqual(['Hold on']);
+  });
+
   it('keeps brackets and ampersands that are text', async () => {
     expect(await parseTexts(createSrt('2<3, 5>1 {sighs} R&D'))).toEqual(['2<3, 5>1 {sighs} R&D']);
   });
@@ -120,6 +124,11 @@ describe('encodings', () => {
   ])('reads Turkish text in %s', async (_name, bytes) => {
     expect((await parseSubtitleFile(new Uint8Array(bytes), 'clip.srt'))[0].text).toBe(TURKISH_TEXT);
   });
+
+  it('reads a UTF-8 file whose only accent comes after 20 kB of ASCII', async () => {
+    const text = `${createSrt('We are on the way to the harbor.').repeat(320)}${createSrt('Café')}`;
+    expect((await parseTexts(text)).at(-1)).toBe('Café');
+  });
 });
 
 describe('unreadable files', () => {
@@ -127,6 +136,11 @@ describe('unreadable files', () => {
     ['an empty file', new Uint8Array(), 'subtitleEmpty'],
     ['a file above 20 MiB', new Uint8Array(20 * 1024 * 1024 + 1), 'fileTooLarge'],
     ['a MicroDVD file', new TextEncoder().encode('{25}{50}Hello'), 'subtitleFormat'],
+    [
+      'a file that its code page cannot decode',
+      Buffer.concat([Buffer.from(`\uFEFF${createSrt('')}`), Buffer.alloc(20, 0xff)]),
+      'subtitleEncoding',
+    ],
     ['a UTF-32 file', Uint8Array.of(0xff, 0xfe, 0, 0, 0x31, 0, 0, 0, 0x0a, 0, 0, 0), 'subtitleEncoding'],
   ])('rejects %s with its cause and its name', async (_name, bytes, code) => {
     await expect(parseSubtitleFile(bytes, 'clip.srt')).rejects.toMatchObject({

@@ -7,13 +7,14 @@ const TAG_PATTERN = /<\/?[a-z][^<>\n]*>|<\d+:[\d:.]+>/gi;
 const LINE_BREAK_PATTERN = /<br\s*\/?>|\\[Nn]/g;
 /** ASS overrides (`{\an8}`) and MicroDVD styles (`{y:i}`), which converters leave in SRT files. */
 const OVERRIDE_PATTERN = /\{(?:\\|[cfopsy]:)[^{}]*\}/gi;
-const IRREGULAR_WHITESPACE_PATTERN = /^\s|\s\s|\s$|\t/;
+const IRREGULAR_WHITESPACE_PATTERN = /^\s|\s\s|\s$|[\0-\t\v-\x1f]/;
+const SPACES_AND_CONTROLS_PATTERN = /[\0-\x20]+/g;
 
 function normalizeWhitespace(text) {
   if (!IRREGULAR_WHITESPACE_PATTERN.test(text)) return text;
   return text
     .split('\n')
-    .map((line) => line.replace(/[ \t]+/g, ' ').trim())
+    .map((line) => line.replace(SPACES_AND_CONTROLS_PATTERN, ' ').trim())
     .filter(Boolean)
     .join('\n');
 }

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button, IconTile, Text } from '../../../components';
 import { formatBytes, formatClock, joinDetails } from '../../../domain/format';
+import { formatCodec } from '../../../domain/search/fileTraits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePlayback } from '../../../hooks/usePlayback';
@@ -14,14 +15,12 @@ import { PlayerTitle } from '../controls/PlayerTitle';
 import { usePlayerInsets } from '../usePlayerInsets';
 import { describePlaybackError } from './describePlaybackError';
 
-const formatCodec = (codec) => codec?.toUpperCase();
-
 function listFileFacts({ fileName, container, sizeBytes, videoCodec, width, height, audioTracks = [] }) {
   return [
     ['File', fileName],
     ['Format', joinDetails(container?.toUpperCase(), sizeBytes && formatBytes(sizeBytes))],
-    ['Video', joinDetails(formatCodec(videoCodec), width && `${width} × ${height}`)],
-    ['Audio', joinDetails(...new Set(audioTracks.map((track) => formatCodec(track.codec))))],
+    ['Video', joinDetails(videoCodec && formatCodec(videoCodec), width && `${width} × ${height}`)],
+    ['Audio', joinDetails(...new Set(audioTracks.map((track) => track.codec && formatCodec(track.codec))))],
   ].filter(([, value]) => value);
 }
 
