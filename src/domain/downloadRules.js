@@ -49,8 +49,8 @@ export function selectViewingFiles({ kind, seasons, files, resume }) {
   if (kind === 'series') return seasons.flatMap(listSeasonFiles);
   const currentFile = files.find(({ id }) => id === resume.fileId);
   if (currentFile.partNumber === null) return [currentFile];
-  const parts = [currentFile, ...files.filter(({ partNumber }) => partNumber !== null)];
-  return parts.filter((part) => part === parts.find(({ partNumber }) => partNumber === part.partNumber));
+  const parts = [...files.filter(({ partNumber }) => partNumber !== null), currentFile];
+  return [...new Map(parts.map((part) => [part.partNumber, part])).values()];
 }
 
 /** Returns the file that plays for each episode of a season; a file of several episodes once. */

@@ -1,3 +1,9 @@
+import { randomBytes } from 'node:crypto';
+
+import { createTestServices } from '../createTestServices';
+import { describeSourceProvider } from '../contracts/describeSourceProvider';
+import { createVideoBytes } from '../factories/library';
+import { addWebDavSource, findTitleDetail } from '../sources/addWebDavSource';
 import { connectWebDav } from '../sources/connectWebDav';
 import { startApache, startRclone } from '../sources/startThirdPartyServers';
 
@@ -8,7 +14,11 @@ describe.each([
   ['rclone', startRclone],
   ['Apache with Basic', (options) => startApache({ ...options, authType: 'Basic' })],
   ['Apache with Digest', (options) => startApache({ ...options, authType: 'Digest' })],
-])('%s', (_, startServer) => {
+])('%s', (name, startServer) => {
+  describeSourceProvider(name, async (contractFiles) =>
+    connectWebDav(await startServer({ files: contractFiles })),
+  );
+
   it('lists names with reserved and non-Latin characters', async () => {
     const { provider, connection } = await connectWebDav(await startServer({ files }));
 
@@ -36,6 +46,25 @@ describe.each([
     const { connection } = await connectWebDav({ ...server, address: server.address.slice(7, -1) });
 
     expect(connection.config.url).toBe(server.address);
+  });
+
+  it('scans a video and downloads it in two ranges', async () => {
+    const content = Buffer.concat([createVideoBytes(), randomBytes(33 * 1024 * 1024)]);
+    const services = await createTestServices();
+    await addWebDavSource(services, await startServer({ files: { 'Low Tide (2021).mp4': content } }));
+    const { fileId } = (await findTitleDetail(services, 'Low Tide')).resume;
+    const writeFile = jest.spyOn(services.adapters.fileSystem, 'writeFile');
+
+    services.downloads.start();
+    await services.downloads.queueFiles([fileId]);
+    await services.downloads.processQueue();
+
+    const { downloadPath } = await services.library.getFileInfo(fileId);
+    expect(content.equals(await services.adapters.fileSystem.readFile(downloadPath))).toBe(true);
+    expect(writeFile.mock.calls.map(([, bytes]) => bytes.length)).toEqual([
+      32 * 1024 * 1024,
+      content.length - 32 * 1024 * 1024,
+    ]);
   });
 
   it('reports a wrong password', async () => {

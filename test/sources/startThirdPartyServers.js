@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { chmodSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, mkdirSync, mkdtempSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -10,6 +10,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { addCleanup } from '../cleanup';
 
 const LOGIN = { username: 'ana', password: 'correct horse' };
+const MODIFIED_AT = new Date('2024-01-01T00:00:00Z');
 const APACHE_MODULES = [
   'mpm_event',
   'authn_core',
@@ -33,6 +34,8 @@ function createServerDirectory(files) {
     const filePath = join(directory, 'videos', path);
     mkdirSync(dirname(filePath), { recursive: true });
     writeFileSync(filePath, content);
+    // Apache takes the date of a file that changed in the last minute for a weak validator.
+    utimesSync(filePath, MODIFIED_AT, MODIFIED_AT);
   }
   return directory;
 }
@@ -74,12 +77,22 @@ function createCertificateArguments(directory) {
   return ['--cert', certificate, '--key', key];
 }
 
-/** Serves `files` with `rclone serve webdav` and Basic on loopback, with a self-signed certificate if `usesTls`. */
-export async function startRclone({ files = {}, usesTls = false } = {}) {
+/**
+ * Serves `files`, or an existing `videoDirectory`, with `rclone serve webdav` and Basic on loopback. With `usesTls`
+ * it has a self-signed certificate.
+ */
+export async function startRclone({ files = {}, videoDirectory, usesTls = false } = {}) {
   const directory = createServerDirectory(files);
   const port = await findFreePort();
   const args = [
-    ...['serve', 'webdav', join(directory, 'videos'), '--read-only', '--addr', `127.0.0.1:${port}`],
+    ...[
+      'serve',
+      'webdav',
+      videoDirectory ?? join(directory, 'videos'),
+      '--read-only',
+      '--addr',
+      `127.0.0.1:${port}`,
+    ],
     ...['--config', join(directory, 'rclone.conf'), '--user', LOGIN.username, '--pass', LOGIN.password],
     ...(usesTls ? createCertificateArguments(directory) : []),
   ];

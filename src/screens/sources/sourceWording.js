@@ -25,6 +25,7 @@ const CONNECTION_MESSAGES = {
   permissionDenied: 'This account isn’t allowed to open that folder.',
   notFound: 'There’s no folder at this address. Check the path.',
   sourceLimitReached: 'The free plan has room for one source of this kind.',
+  unsupportedDirectory: 'Choose a folder on this device’s storage, an SD card or a USB drive.',
   duplicateSource: 'This folder is already one of your sources.',
 };
 
@@ -32,6 +33,13 @@ const CONNECTION_MESSAGES = {
 export const SKIP_REASONS = {
   damagedMedia: { title: 'Damaged or incomplete', advice: 'Copy these files again, then scan.' },
   unsupportedContainer: { title: 'Format not supported', advice: 'Convert these files to MP4 or MKV.' },
+  unsupportedType: { title: 'Disc image or old format', advice: 'Convert these files to MP4 or MKV.' },
+  invalidNfo: { title: 'NFO file can’t be read', advice: 'Export it again from your media manager.' },
+  damagedImage: { title: 'Artwork can’t be read', advice: 'Save it again as JPEG or PNG.' },
+  fileTooLarge: {
+    title: 'NFO or artwork too large',
+    advice: 'The limit is 2 MB for an NFO file and 20 MB for an image.',
+  },
   sample: { title: 'Samples', advice: 'Short previews are left out of your library.' },
   excluded: { title: 'Deleted by you', advice: 'Choose “Restore deleted videos” to bring them back.' },
   tooDeep: { title: 'Nested too deeply', advice: 'Kinora looks up to 32 folders deep.' },

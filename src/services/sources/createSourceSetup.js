@@ -9,8 +9,6 @@ import {
 } from '../database/repositories/sourceRepository';
 import { listAllEntries } from './listAllEntries';
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
 /** Returns whether two sources name the same directory of the same storage. */
 export function isSameSource(left, right) {
   const getKey = ({ type, config, rootDirectory }) => JSON.stringify([type, config, rootDirectory]);
@@ -94,6 +92,7 @@ export function createSourceSetup({ database, sourceAccess, sourceLimits, scanne
     /** Resolves to the subdirectories, then the videos, of a directory of the draft. */
     async listDraftDirectory(path) {
       const { provider, config, credentials } = getDraft();
+      const nameCollator = new Intl.Collator(undefined, { numeric: true });
       return (await listAllEntries(provider, { config, credentials }, path))
         .filter(
           ({ name, isDirectory }) => !isSystemName(name) && (isDirectory || getFileType(name) === 'video'),

@@ -1,0 +1,24 @@
+import { selectViewingFiles } from './downloadRules';
+
+const createFile = (id, partNumber = null) => ({ id, partNumber });
+const selectIds = (detail) => selectViewingFiles(detail).map(({ id }) => id);
+
+describe('selectViewingFiles', () => {
+  it('selects only the version of a movie that plays', () => {
+    const files = [createFile('hd'), createFile('uhd')];
+
+    expect(selectIds({ kind: 'movie', files, resume: { fileId: 'uhd' } })).toEqual(['uhd']);
+  });
+
+  it('selects one version of each part of a movie', () => {
+    const files = [createFile('cd1', 1), createFile('cd1-copy', 1), createFile('cd2', 2)];
+
+    expect(selectIds({ kind: 'movie', files, resume: { fileId: 'cd1' } })).toEqual(['cd1', 'cd2']);
+  });
+
+  it('selects a file of two episodes once', () => {
+    const episodes = ['e1-e2', 'e1-e2', 'e3'].map((id) => ({ file: createFile(id) }));
+
+    expect(selectIds({ kind: 'series', seasons: [{ episodes }] })).toEqual(['e1-e2', 'e3']);
+  });
+});
