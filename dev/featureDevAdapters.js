@@ -1,6 +1,7 @@
 import { createNearbyDevAdapters } from './nearby/createNearbyDevAdapters';
 import { createPlaybackDevAdapters } from './playback/createPlaybackDevAdapters';
 import { createScanDevAdapters } from './scan/createScanDevAdapters';
+import { createSourcesDevAdapters } from './sources/createSourcesDevAdapters';
 import { createUploadDevAdapters } from './upload/createUploadDevAdapters';
 
 /**
@@ -12,4 +13,5 @@ export const DEV_ADAPTER_FACTORIES = [
   createScanDevAdapters,
   createPlaybackDevAdapters,
   createNearbyDevAdapters,
+  createSourcesDevAdapters,
 ];

@@ -2,6 +2,7 @@ import { collectionsRoutes } from '../screens/collections/collectionsRoutes';
 import { nearbyRoutes } from '../screens/nearby/nearbyRoutes';
 import { playerRoutes } from '../screens/player/playerRoutes';
 import { settingsRoutes } from '../screens/settings/settingsRoutes';
+import { sourcesRoutes } from '../screens/sources/sourcesRoutes';
 import { uploadRoutes } from '../screens/upload/uploadRoutes';
 import { libraryRoutes } from '../screens/library/libraryRoutes';
 
@@ -21,4 +22,5 @@ export const STACK_ROUTES = [
   ...settingsRoutes,
   ...nearbyRoutes,
   ...collectionsRoutes,
+  ...sourcesRoutes,
 ];

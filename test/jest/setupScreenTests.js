@@ -1,6 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
+
+// @exodus/bytes detects Node by its Buffer and then needs Node's decoder, not Expo's UTF-8 polyfill.
+Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true, writable: true });
 
 // Only a failing query waits this long; real SQLite and files are slow on a busy machine.
 configure({ asyncUtilTimeout: 15000 });

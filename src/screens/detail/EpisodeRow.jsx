@@ -93,7 +93,7 @@ export function EpisodeRow({ detail, episode, onOpenSheet }) {
           ) : null}
         </View>
       </Touchable>
-      <EpisodeActions fileId={file.id} name={name} />
+      <EpisodeActions episode={episode} />
       <IconButton icon={EllipsisVertical} label={`Options for ${name}`} variant="plain" onPress={openMenu} />
     </View>
   );

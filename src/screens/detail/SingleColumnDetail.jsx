@@ -47,7 +47,7 @@ export function SingleColumnDetail({ detail, season, onChangeSeason, onOpenSheet
               fadeHeight={BACKDROP_OVERLAP + 70}
               scrollY={scrollY}
             />
-            <TitleSummary detail={detail} season={season} />
+            <TitleSummary detail={detail} />
             <Overview text={detail.overview} isCollapsible />
             {season ? <SeasonBar seasons={detail.seasons} season={season} onChange={onChangeSeason} /> : null}
           </View>

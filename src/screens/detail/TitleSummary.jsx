@@ -23,7 +23,7 @@ function fitsDisplaySize(name) {
   );
 }
 
-function ActionRow({ detail, season }) {
+function ActionRow({ detail }) {
   const navigation = useNavigation();
   const { viewing } = useServices();
   const setListed = useAction((list, isListed) => viewing.setListed([detail.id], list, isListed));
@@ -51,7 +51,7 @@ function ActionRow({ detail, season }) {
         isActive={isSeen}
         onPress={toggleSeen.run}
       />
-      <TitleActions detail={detail} season={season} />
+      <TitleActions detail={detail} />
       <LabelledAction
         icon={WandSparkles}
         label="Fix match"
@@ -62,7 +62,7 @@ function ActionRow({ detail, season }) {
 }
 
 /** The poster, name and badges, the Play button and the row of actions. */
-export function TitleSummary({ detail, season }) {
+export function TitleSummary({ detail }) {
   const { width, isTablet } = useLayout();
   const isNarrow = width < 360;
   const phonePosterWidth = isNarrow ? 80 : 96;
@@ -101,7 +101,7 @@ export function TitleSummary({ detail, season }) {
           Where you stopped on {resume.deviceName ?? 'another device'}
         </Text>
       ) : null}
-      <ActionRow detail={detail} season={season} />
+      <ActionRow detail={detail} />
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function TwoColumnDetail({ detail, season, onChangeSeason, onOpenSheet })
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{ ...columnStyle, paddingTop: summaryTop, gap: 14 }}
           >
-            <TitleSummary detail={detail} season={season} />
+            <TitleSummary detail={detail} />
             <Overview text={detail.overview} isCollapsible={Boolean(season)} />
             {season ? castAndFiles : null}
           </ScrollView>

@@ -1,4 +1,5 @@
 import { CollectionsRow } from '../collections/CollectionsRow';
+import { ReconnectBanner } from '../sources/ReconnectBanner';
 
 /** Round buttons before Add in the header. `variant` is the IconButton variant that suits it. */
 export function LibraryHeaderActions({ variant }) {
@@ -7,7 +8,11 @@ export function LibraryHeaderActions({ variant }) {
 
 /** Notices below the hero, inside the page inset. Each renders null while it has nothing to say. */
 export function LibraryBanners() {
-  return <></>;
+  return (
+    <>
+      <ReconnectBanner />
+    </>
+  );
 }
 
 /** Full-bleed rows between Watchlist and Other videos. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { ListGroup, ListRow } from '../../components';
@@ -15,6 +16,12 @@ export function MoreRows() {
   return (
     <>
       <ListGroup>
+        <ListRow
+          icon={Download}
+          tint="green"
+          title="Downloads and storage"
+          onPress={() => navigation.navigate('Downloads')}
+        />
         <NeedsMatchRow />
       </ListGroup>
       <ListGroup>
