@@ -24,7 +24,6 @@ export const settingsSchema = z.object({
   syncEnabled: z.boolean().default(true),
   downloadOnWifiOnly: z.boolean().default(true),
   notifyOnDownload: z.boolean().default(false),
-  librarySharingEnabled: z.boolean().default(false),
   systemSearchEnabled: z.boolean().default(true),
 });
 
