@@ -8,7 +8,9 @@ async function serveUploadPage() {
   const { origin, code } = await turnOnUpload(services);
   console.log(`Upload page: ${origin}\nCode:        ${code}\nSigned in:   ${origin}/#code=${code}`);
   console.log(`Library:     ${services.adapters.rootDirectory} (removed on exit)`);
-  for (const signalName of ['SIGINT', 'SIGTERM']) process.once(signalName, runCleanup);
+  // The listeners stay, because npm and tsx each forward the signal again.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await runCleanup();
 }
 
 serveUploadPage();

@@ -55,7 +55,7 @@ export const scenes = [
     async open(app) {
       await openReceiving(app);
       await addUploads(app);
-      await app.page.getByText('Deep Field').scrollIntoViewIfNeeded();
+      await app.page.getByRole('button', { name: /^Deep Field, Added/ }).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -42,6 +42,16 @@ export function describeSocketAdapter(name, createSockets) {
       expect(await client.readUntilClose()).toMatch(/\r\n\r\nfirstHTTP\/1\.1 200 OK\r\n[^]*\r\n\r\npong$/);
     });
 
+    it('reads a head whose empty line arrives in two parts', async () => {
+      const { port } = await startServer([pingRoute]);
+      const client = await connectRawClient(port);
+      const head = formatRequestHead(port, 'GET /ping');
+      client.socket.write(head + head.slice(0, -1));
+      await client.readUntil(/pong$/);
+      client.socket.write('\n');
+      expect(await client.readUntil(/pong[^]+pong$/)).not.toContain('HTTP/1.1 4');
+    });
+
     it('keeps the connection usable after a route ignores the body', async () => {
       const { port } = await startServer([pingRoute]);
       const client = await connectRawClient(port);

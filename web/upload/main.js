@@ -34,7 +34,7 @@ function signIn({ isExpired }) {
     sessionPath: SESSION_PATH,
     container: document.querySelector('#sign-in'),
     heading: 'Send videos to Kinora',
-    hint: 'Enter the code shown on your phone, under Wi-Fi Upload.',
+    hint: 'Enter the code shown on your phone.',
   });
 }
 

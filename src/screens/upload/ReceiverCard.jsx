@@ -34,7 +34,7 @@ export function ReceiverCard({ server, isWide }) {
             <EmptyState
               icon={Wifi}
               title="Send videos from a computer"
-              message="Drop files or whole folders into any browser on this Wi-Fi. No cable, nothing to install."
+              message="Drop files or whole folders into any browser on this Wi-Fi."
             >
               <Button
                 label="Start receiving"

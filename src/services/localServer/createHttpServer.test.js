@@ -99,6 +99,7 @@ describe('limits', () => {
     [431, 'a head above 8 KiB', { Cookie: 'x'.repeat(8192) }],
     [413, 'a body above 8 MiB', { 'Content-Length': 8 * 1024 * 1024 + 1 }],
     [411, 'a chunked body', { 'Transfer-Encoding': 'chunked' }],
+    [400, 'a folded header', { Cookie: 'a\r\n b' }],
     [400, 'a negative Content-Length', { 'Content-Length': -1 }],
   ])('answers %i to %s', async (expectedStatus, _, headers) => {
     const { port } = await startServer();

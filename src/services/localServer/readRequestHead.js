@@ -4,8 +4,9 @@ import { HTTPParser } from 'http-parser-js';
 import { HttpError } from './HttpError';
 import { MAX_BODY_BYTES, MAX_HEAD_BYTES } from './limits';
 
-/** Returned from `kOnHeadersComplete`, this makes the parser stop at the first byte of the body. */
-const STOP_AFTER_HEAD = 2;
+const HEAD_END_PATTERN = /\n\r?\n/;
+/** RFC 9112 lets a server refuse folded headers, on which the parser takes quadratic time. */
+const FOLDED_LINE_PATTERN = /\n[ \t]/;
 
 /**
  * Reads one request line with its headers, and leaves the body in `input`.
@@ -13,31 +14,38 @@ const STOP_AFTER_HEAD = 2;
  * @throws {HttpError} If the head is malformed or past a limit.
  */
 export async function readRequestHead(input) {
+  return normalizeHead(parseHead(await readHeadText(input)));
+}
+
+async function readHeadText(input) {
+  let text = '';
+  while (text.length < MAX_HEAD_BYTES) {
+    const bytes = await input.readBytes(1, MAX_HEAD_BYTES - text.length);
+    const previousLength = text.length;
+    text += Buffer.from(bytes).toString('latin1');
+    const headEnd = HEAD_END_PATTERN.exec(text);
+    if (headEnd) {
+      const headLength = headEnd.index + headEnd[0].length;
+      input.unshiftBytes(bytes.subarray(headLength - previousLength));
+      return text.slice(0, headLength);
+    }
+  }
+  throw new HttpError(431, 'headTooLarge', `Request head is too large: maxBytes=${MAX_HEAD_BYTES}`);
+}
+
+function parseHead(text) {
+  if (FOLDED_LINE_PATTERN.test(text)) {
+    throw new HttpError(400, 'malformedRequest', 'Malformed request: a header line starts with whitespace');
+  }
   const parser = new HTTPParser(HTTPParser.REQUEST);
   let parsedHead = null;
   parser[HTTPParser.kOnHeadersComplete] = (head) => {
     parsedHead = head;
-    return STOP_AFTER_HEAD;
   };
-
-  let headBytes = 0;
-  while (!parsedHead) {
-    if (headBytes === MAX_HEAD_BYTES) {
-      throw new HttpError(431, 'headTooLarge', `Request head is too large: maxBytes=${MAX_HEAD_BYTES}`);
-    }
-    const bytes = await input.readBytes(1, MAX_HEAD_BYTES - headBytes);
-    const result = parser.execute(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
-    if (typeof result !== 'number') {
-      throw new HttpError(
-        400,
-        'malformedRequest',
-        `Malformed request: cause=${result.code ?? result.message}`,
-      );
-    }
-    headBytes += result;
-    input.unshiftBytes(bytes.subarray(result));
-  }
-  return normalizeHead(parsedHead);
+  const result = parser.execute(Buffer.from(text, 'latin1'));
+  if (!parsedHead)
+    throw new HttpError(400, 'malformedRequest', `Malformed request: cause=${result.code ?? 'invalidHead'}`);
+  return parsedHead;
 }
 
 function normalizeHead({ method, url, headers: namesAndValues, shouldKeepAlive }) {
