@@ -29,7 +29,7 @@ function createActions(state) {
     SetVolume: ({ DesiredVolume }) => update({ volume: Number(DesiredVolume) }),
     SetAVTransportURI: ({ CurrentURI, CurrentURIMetaData }) =>
       isStopped() ? update({ url: CurrentURI, didl: CurrentURIMetaData, positionSec: 0 }) : null,
-    Play: () => update({ transportState: 'PLAYING' }),
+    Play: () => (state.ignoresPlay ? {} : update({ transportState: 'PLAYING' })),
     Pause: () => (isStopped() ? null : update({ transportState: 'PAUSED_PLAYBACK' })),
     Stop: () => (isStopped() ? null : update({ transportState: 'STOPPED' })),
     Seek: ({ Target }) =>
@@ -61,6 +61,7 @@ export async function startSimulatedTv({ name = 'Living room TV' } = {}) {
     volume: 20,
     isOffline: false,
     refusesSeek: false,
+    ignoresPlay: false,
   };
   const actions = createActions(state);
 

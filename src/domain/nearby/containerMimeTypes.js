@@ -1,7 +1,8 @@
 /** The registered MIME type of each container first, then the names that TVs use for it. */
 const MIME_TYPES_BY_CONTAINER = {
-  mp4: ['video/mp4'],
-  m4v: ['video/mp4', 'video/x-m4v'],
+  // Renderers that are built on GStreamer list MP4 only under the name of its parent format.
+  mp4: ['video/mp4', 'video/quicktime'],
+  m4v: ['video/mp4', 'video/x-m4v', 'video/quicktime'],
   mov: ['video/quicktime', 'video/mp4'],
   mkv: ['video/x-matroska', 'video/x-mkv', 'video/matroska'],
   webm: ['video/webm'],

@@ -4,6 +4,7 @@ import { castCommandSchema } from './castMessages';
 import { deviceNameSchema, portSchema } from './pairingLink';
 
 export const MAX_READ_BYTES = 1024 * 1024;
+export const MAX_SEARCH_LENGTH = 200;
 export const SHARED_TITLE_PAGE_SIZE = 60;
 
 const idSchema = z.string().min(1).max(1000);
@@ -46,7 +47,7 @@ const sharedFileSchema = z.object({
 /** The parameters of each method that a paired device may call. */
 export const PARAMETER_SCHEMAS = {
   getInfo: z.object({}),
-  listTitles: z.object({ text: z.string().max(200), offset: countSchema }),
+  listTitles: z.object({ text: z.string().max(MAX_SEARCH_LENGTH), offset: countSchema }),
   getTitle: z.object({ titleId: idSchema }),
   readPoster: z.object({ titleId: idSchema }),
   getFile: z.object({ fileId: idSchema }),

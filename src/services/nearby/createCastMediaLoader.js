@@ -1,5 +1,5 @@
 import { chooseSubtitleTrack } from '../../domain/playback/tracks';
-import { createTrackMemory } from '../playback/createTrackMemory';
+import { findTrackPreferences } from '../database/repositories/trackChoiceRepository';
 import { toPlaybackItem } from '../playback/toPlaybackItem';
 import { listSidecarTracks } from '../subtitles/subtitleFiles';
 import { labelTracks } from './labelTracks';
@@ -14,9 +14,9 @@ import { labelTracks } from './labelTracks';
 /** Returns a function that gathers what a target needs to play a library file. It rejects with `notFound`. */
 export function createCastMediaLoader({ library, mediaAccess, database, settings }) {
   async function choosePreferredSubtitle(playable, tracks) {
-    const { preferences } = await createTrackMemory(database, playable).load();
+    const preferences = await findTrackPreferences(database, playable.titleId);
     return chooseSubtitleTrack(tracks, [
-      preferences.subtitleLanguage,
+      preferences?.subtitleLanguage,
       settings.store.getState().preferredSubtitleLanguage,
     ]);
   }

@@ -1,47 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
 import Film from 'lucide-react-native/icons/film';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  Artwork,
-  EmptyState,
-  Screen,
-  SearchField,
-  Skeleton,
-  SkeletonGroup,
-  Text,
-  Touchable,
-} from '../../../components';
+import { Artwork, EmptyState, Screen, SearchField, Text, Touchable } from '../../../components';
+import { GridSkeleton, SelectableGrid } from '../../../components/SelectableGrid';
+import { StateFrame } from '../../../components/StateFrame';
 import { joinDetails } from '../../../domain/format';
+import { MAX_SEARCH_LENGTH } from '../../../domain/nearby/peerMessages';
 import { useLayout } from '../../../hooks/useLayout';
-import { useScreenInsets } from '../../../hooks/useScreenInsets';
 import { useSharedPoster, useSharedTitles } from '../../../hooks/useSharedLibrary';
 import { SharedLibraryError } from './SharedLibraryError';
 
-const GAP = 12;
-const MAX_SEARCH_LENGTH = 200;
-
-function useGrid() {
-  const { contentWidth, pageInset } = useLayout();
-  const columnCount = Math.max(3, Math.floor(contentWidth / 150));
-  return {
-    columnCount,
-    posterWidth: Math.floor((contentWidth - 2 * pageInset + GAP) / columnCount - GAP),
-    pageInset,
-  };
-}
+/** A shared library is read-only, so there is nothing to select titles for. */
+const NO_SELECTION = { isActive: false, stop() {} };
 
 function SharedTitleCard({ deviceId, title, width, onPress }) {
   const posterUri = useSharedPoster(deviceId, title);
   return (
-    <Touchable
-      aria-label={joinDetails(title.name, title.caption)}
-      onPress={onPress}
-      className="self-center pb-4"
-      style={{ width }}
-    >
+    <Touchable aria-label={joinDetails(title.name, title.caption)} onPress={onPress} style={{ width }}>
       <Artwork uri={posterUri} name={title.name} width={width} />
       <Text variant="label" numberOfLines={1} className="mt-2">
         {title.name}
@@ -53,24 +30,8 @@ function SharedTitleCard({ deviceId, title, width, onPress }) {
   );
 }
 
-function GridSkeleton() {
-  const { columnCount, posterWidth, pageInset } = useGrid();
-  return (
-    <SkeletonGroup style={{ flexDirection: 'row', flexWrap: 'wrap', gap: GAP, paddingHorizontal: pageInset }}>
-      {Array.from({ length: columnCount * 2 }, (_, index) => (
-        <Skeleton
-          key={index}
-          className="mb-10 rounded-artwork"
-          style={{ width: posterWidth, height: posterWidth * 1.5 }}
-        />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 function Placeholder({ query, deviceName, text }) {
   if (query.isError) return <SharedLibraryError query={query} deviceName={deviceName} />;
-  if (query.isPending) return <GridSkeleton />;
   if (text)
     return <EmptyState icon={SearchX} title="No matches" message="Check the spelling, or try fewer words." />;
   return (
@@ -78,17 +39,44 @@ function Placeholder({ query, deviceName, text }) {
   );
 }
 
+function SharedTitleGrid({ deviceId, deviceName, text, onOpenTitle }) {
+  const query = useSharedTitles(deviceId, text);
+  if (query.isPending) return <GridSkeleton />;
+  if (query.isError || query.data.length === 0) {
+    return (
+      <StateFrame>
+        <Placeholder query={query} deviceName={deviceName} text={text} />
+      </StateFrame>
+    );
+  }
+  return (
+    <SelectableGrid
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      selection={NO_SELECTION}
+      renderCard={(title, width) => (
+        <SharedTitleCard
+          deviceId={deviceId}
+          title={title}
+          width={width}
+          onPress={() => onOpenTitle(title.id)}
+        />
+      )}
+      onEndReachedThreshold={2}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+    />
+  );
+}
+
 /** The route `SharedLibrary { deviceId, deviceName }`: browses and searches another device's library. */
 export function SharedLibraryScreen({ navigation, route }) {
   const { deviceId, deviceName } = route.params;
-  const { columnCount, posterWidth, pageInset } = useGrid();
-  const insets = useScreenInsets();
+  const { pageInset } = useLayout();
   const [text, setText] = useState('');
-  const query = useSharedTitles(deviceId, text.trim());
 
   return (
     <Screen title={deviceName} subtitle="Shared library" isScrollable={false}>
-      <View className="pb-4 pt-1" style={{ paddingHorizontal: pageInset }}>
+      <View className="pb-2 pt-1" style={{ paddingHorizontal: pageInset }}>
         <SearchField
           label={`Search ${deviceName}`}
           placeholder="Search this library"
@@ -97,31 +85,12 @@ export function SharedLibraryScreen({ navigation, route }) {
           onChangeText={setText}
         />
       </View>
-      {query.isError || !query.data?.length ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-          <Placeholder query={query} deviceName={deviceName} text={text.trim()} />
-        </ScrollView>
-      ) : (
-        <FlashList
-          key={columnCount}
-          data={query.data}
-          numColumns={columnCount}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: pageInset - GAP / 2, paddingBottom: insets.bottom + 8 }}
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-          renderItem={({ item }) => (
-            <SharedTitleCard
-              deviceId={deviceId}
-              title={item}
-              width={posterWidth}
-              onPress={() => navigation.navigate('SharedTitle', { deviceId, deviceName, titleId: item.id })}
-            />
-          )}
-        />
-      )}
+      <SharedTitleGrid
+        deviceId={deviceId}
+        deviceName={deviceName}
+        text={text.trim()}
+        onOpenTitle={(titleId) => navigation.navigate('SharedTitle', { deviceId, deviceName, titleId })}
+      />
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { createCastStatus, predictCastStatus } from '../../../domain/nearby/cast
 
 const POLL_INTERVAL_MS = 1000;
 const MAX_FAILED_POLL_COUNT = 3;
-const MAX_START_POLL_COUNT = 60;
+const START_TIMEOUT_MS = 60_000;
 /** After a seek, TVs report the old position or 0 for a few seconds. */
-const MAX_SETTLING_POLL_COUNT = 5;
+const SEEK_SETTLING_MS = 5000;
 const SEEK_TOLERANCE_SEC = 15;
 
 const ACTIVE_STATES = ['playing', 'paused'];
@@ -24,9 +24,11 @@ const FINAL_STATES = ['ended', 'stopped', 'failed'];
 export function createCastSession({ target, recorder, clock, start, onChange, onFinish }) {
   let status = createCastStatus({ ...start, state: 'loading' });
   let hasStarted = false;
-  let startPollCount = 0;
+  /** Above 0 while a target that could not seek to the start plays what the viewer has already seen. */
+  let minRecordedSec = 0;
+  const startDeadlineMs = clock.now() + START_TIMEOUT_MS;
   let failedPollCount = 0;
-  let settlingPollCount = 0;
+  let settlingDeadlineMs = 0;
   /** Changes at the start and end of each command. A poll that spans a change is out of date. */
   let revision = 0;
   let pendingCommandCount = 0;
@@ -36,31 +38,43 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
   let isClosed = false;
 
   function setStatus(nextStatus) {
-    const hasPaused = nextStatus.state === 'paused' && status.state !== 'paused';
     status = nextStatus;
-    if (hasStarted) recorder.recordPosition(status);
-    if (hasPaused) recorder.flush();
     onChange({ status });
+  }
+
+  /** Only for a status that the target has reported or accepted.  */
+  function recordProgress(previousState) {
+    if (!hasStarted || status.positionSec < minRecordedSec) return;
+    minRecordedSec = 0;
+    recorder.recordPosition(status);
+    if (status.state === 'paused' && previousState !== 'paused') recorder.flush();
+  }
+
+  function markStarted({ positionSec }) {
+    hasStarted = true;
+    if (positionSec < status.positionSec - SEEK_TOLERANCE_SEC) minRecordedSec = status.positionSec;
   }
 
   function selectPosition(reported) {
     if (reported.positionSec === null || reported.state === 'loading') return status.positionSec;
-    const isSettling =
-      settlingPollCount > 0 && Math.abs(reported.positionSec - status.positionSec) > SEEK_TOLERANCE_SEC;
-    settlingPollCount = isSettling ? settlingPollCount - 1 : 0;
-    return isSettling ? status.positionSec : reported.positionSec;
+    const isFar = Math.abs(reported.positionSec - status.positionSec) > SEEK_TOLERANCE_SEC;
+    return isFar && clock.now() < settlingDeadlineMs ? status.positionSec : reported.positionSec;
   }
 
   function handleStatus(reported) {
-    hasStarted ||= ACTIVE_STATES.includes(reported.state);
-    if (!hasStarted) startPollCount += 1;
-    const state = startPollCount > MAX_START_POLL_COUNT ? 'failed' : reported.state;
+    const previousState = status.state;
+    if (!hasStarted && ACTIVE_STATES.includes(reported.state)) markStarted(reported);
+    const state =
+      !hasStarted && reported.state === 'loading' && clock.now() > startDeadlineMs
+        ? 'failed'
+        : reported.state;
     const progress = {
       positionSec: selectPosition(reported),
       durationSec: reported.durationSec || status.durationSec,
     };
     // A target that is buffering may report nothing else.
     setStatus({ ...(state === 'loading' ? status : reported), ...progress, state });
+    recordProgress(previousState);
     if (!FINAL_STATES.includes(state)) return;
     stopPolling();
     onFinish(state);
@@ -107,12 +121,16 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
     const previousStatus = status;
     revision += 1;
     pendingCommandCount += 1;
-    if (command.type === 'seek') settlingPollCount = MAX_SETTLING_POLL_COUNT;
+
     setStatus(predictCastStatus(status, command));
     try {
       await target.sendCommand(command);
+      if (command.type === 'seek') {
+        minRecordedSec = 0;
+        settlingDeadlineMs = clock.now() + SEEK_SETTLING_MS;
+      }
+      recordProgress(previousStatus.state);
     } catch (error) {
-      settlingPollCount = 0;
       if (!isClosed) setStatus(previousStatus);
       throw error;
     } finally {

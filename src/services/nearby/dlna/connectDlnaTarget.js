@@ -2,25 +2,18 @@ import { PROTOCOL_CAPABILITIES } from '../../../domain/nearby/castCapabilities';
 import { createCastStatus } from '../../../domain/nearby/castMessages';
 import { listAcceptedContainers, selectMimeType } from '../../../domain/nearby/containerMimeTypes';
 import { isEndOfMedia } from '../../../domain/playback/timeline';
-import { createRendererClient } from './createRendererClient';
+import { createRendererClient, ignoreRefusal } from './createRendererClient';
+import { createStartSeek } from './createStartSeek';
 import { shareDlnaMedia } from './shareDlnaMedia';
 
 const STATE_BY_TRANSPORT_STATE = { PLAYING: 'playing', PAUSED_PLAYBACK: 'paused', TRANSITIONING: 'loading' };
-const MAX_START_SEEK_COUNT = 5;
-const START_SEEK_TOLERANCE_SEC = 10;
-
-/** Resolves to null when the renderer refuses an action that playback can do without. */
-function ignoreRefusal(error) {
-  if (error.code !== 'targetRefused') throw error;
-  return null;
-}
 
 /**
  * Connects to a DLNA renderer.
  *
  * @returns {Promise<import('../NearbyTransport').CastTarget>}
  */
-export async function connectDlnaTarget({ lanFetch, localServer, renderer }) {
+export async function connectDlnaTarget({ lanFetch, localServer, clock, renderer }) {
   const client = createRendererClient({ lanFetch, renderer });
   const mimeTypes = await client.listMimeTypes().catch(ignoreRefusal);
   const canSetVolume = (await client.getVolume().catch(ignoreRefusal)) !== null;
@@ -45,26 +38,10 @@ export async function connectDlnaTarget({ lanFetch, localServer, renderer }) {
     });
     await previousLink?.revoke();
     lastProgress = null;
-    startSeek = startSec > 0 ? { positionSec: startSec, attemptCount: 0 } : null;
+    startSeek = startSec > 0 ? createStartSeek({ client, clock, startSec }) : null;
     await client.setMedia(link.url, link.didl);
     await client.play();
     return { isStreamedFromPhone: true };
-  }
-
-  /**
-   * A renderer seeks only once it plays, and may drop the first requests while it buffers.
-   * Resolves to whether the seek to the start position is still in progress.
-   */
-  async function continueStartSeek(positionSec) {
-    const hasArrived =
-      positionSec >= startSeek.positionSec - START_SEEK_TOLERANCE_SEC && startSeek.attemptCount > 0;
-    if (hasArrived || startSeek.attemptCount === MAX_START_SEEK_COUNT) {
-      startSeek = null;
-      return false;
-    }
-    startSeek.attemptCount += 1;
-    await client.seekTo(startSeek.positionSec).catch(ignoreRefusal);
-    return true;
   }
 
   /** A renderer reports STOPPED before it starts, at the end, and when its own remote stops it. */
@@ -86,7 +63,8 @@ export async function connectDlnaTarget({ lanFetch, localServer, renderer }) {
     if (state === 'loading') return createCastStatus({ state });
 
     lastProgress = { positionSec, durationSec };
-    if (startSeek && (await continueStartSeek(positionSec))) return createCastStatus({ state: 'loading' });
+    if (await startSeek?.continueFrom(positionSec)) return createCastStatus({ state: 'loading' });
+    startSeek = null;
     const volume = canSetVolume ? await client.getVolume().catch(ignoreRefusal) : null;
     return createCastStatus({ state, positionSec, durationSec, volume });
   }

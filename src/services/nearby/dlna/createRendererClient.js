@@ -7,6 +7,12 @@ const SLOW_ACTIONS = ['SetAVTransportURI', 'Play', 'Seek'];
 const SLOW_ACTION_TIMEOUT_MS = 30000;
 const MAX_VOLUME = 100;
 
+/** Resolves to null when the renderer refuses an action that playback can do without. */
+export function ignoreRefusal(error) {
+  if (error.code !== 'targetRefused') throw error;
+  return null;
+}
+
 /** The UPnP actions of one renderer. Each rejects with `unreachable` or `targetRefused`. */
 export function createRendererClient({ lanFetch, renderer }) {
   async function callAction({ serviceType, controlUrl }, action, parameters = {}) {

@@ -61,7 +61,7 @@ export function createLibraryHandlers({ library, search, titleCards, database, f
       const cards =
         text.trim() === ''
           ? await titleCards.toCards(await listSharedTitles(database, page))
-          : await search.searchTitles({ text, ...page });
+          : await search.searchTitles({ query: text }, page);
       return {
         titles: cards.map(toSharedTitle),
         nextOffset: cards.length === page.limit ? offset + page.limit : null,

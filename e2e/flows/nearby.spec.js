@@ -1,0 +1,46 @@
+import { expect, test } from '../support/test';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('a video is cast from the Player, controlled, and brought back at its position', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  const fileId = await page.evaluate(
+    async () => (await window.kinora.services.library.getHome()).hero.resume.fileId,
+  );
+  await app.navigate('Player', { fileId, startSec: 600 });
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Cast').click();
+  await getButton(page, 'Cast to Living room TV').click();
+
+  await getButton(page, 'Stop casting').waitFor();
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Forward 10 seconds').click();
+  const position = page.getByRole('slider', { name: 'Position' });
+  await expect
+    .poll(async () => Number(await position.getAttribute('aria-valuenow')))
+    .toBeGreaterThanOrEqual(610);
+  await getButton(page, 'Play here').click();
+
+  await getButton(page, 'Close player').click();
+  await expect(getButton(page, 'Stop casting')).toBeHidden();
+  const { startSec } = await page.evaluate((id) => window.kinora.services.library.getPlayable(id), fileId);
+  expect(startSec).toBeGreaterThanOrEqual(610);
+  expect(startSec).toBeLessThan(720);
+});
+
+test('a shared library is searched and played', async ({ app, page }) => {
+  await app.start({ library: 'empty' });
+  await app.navigate('Nearby');
+  await getButton(page, 'Browse Noor’s tablet').click();
+  await page.getByRole('searchbox').fill('deep');
+  await page.getByRole('button', { name: /^Deep Field/ }).click();
+  await page.getByRole('button', { name: /^Play, / }).click();
+
+  await expect(getButton(page, 'Close player')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => window.kinora.services.playback.store.getState().status))
+    .toBe('ready');
+});

@@ -1,0 +1,362 @@
+import { addCleanup } from '../../../../test/cleanup';
+import { addVideo, createPickedFile, importVideo } from '../../../../test/factories/library';
+import { createMemoryLockScreenControls } from '../../../../test/nearby/createNearbyTestAdapters';
+import {
+  isPlaying,
+  pollCastUntil,
+  readProgress,
+  startAppWithTv,
+  waitForState,
+} from '../../../../test/nearby/nearbyHarness';
+
+/** Casts a 100-minute video to a simulated TV, and waits until it plays. */
+async function startCast({ path = 'Low Tide (2021).mp4', startSec, adapters } = {}) {
+  const { phone, tv } = await startAppWithTv(adapters);
+  const { fileId } = await addVideo(phone, path);
+  const addEpisode = (episodePath, media) => addVideo(phone, episodePath, media);
+  const cast = async () => {
+    await phone.casting.castFile(tv.id, fileId, { startSec });
+    await pollCastUntil(phone, isPlaying);
+  };
+  async function playTo(positionSec) {
+    tv.state.positionSec = positionSec;
+    await pollCastUntil(phone, ({ status }) => status.positionSec === positionSec);
+  }
+  await cast();
+  return { phone, tv, fileId, playTo, addEpisode, cast };
+}
+
+const waitForCastEnd = (phone) => pollCastUntil(phone, (cast) => cast === null);
+
+describe('starting', () => {
+  it('resumes where the viewer left off', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');
+    await phone.viewing.saveProgress({ fileId, positionSec: 720, durationSec: 6000 });
+    await phone.casting.castFile(tv.id, fileId);
+    await pollCastUntil(phone, isPlaying);
+    expect(tv.state.positionSec).toBe(720);
+  });
+
+  it('refuses a container that the TV does not list, and sends it nothing', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).avi', { container: 'avi' });
+    await expect(phone.casting.castFile(tv.id, fileId)).rejects.toMatchObject({
+      code: 'containerUnsupported',
+      details: { container: 'avi' },
+    });
+    expect(tv.state.url).toBe('');
+  });
+
+  it('keeps the saved position when a TV that cannot seek starts from 0', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');
+    await phone.viewing.saveProgress({ fileId, positionSec: 720, durationSec: 6000 });
+    tv.state.refusesSeek = true;
+    await phone.casting.castFile(tv.id, fileId);
+    await pollCastUntil(phone, (cast) => {
+      phone.clock.advance(1000);
+      return isPlaying(cast);
+    });
+    await phone.casting.stopCasting();
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 720, seen: false });
+  });
+});
+
+describe('a TV that never starts', () => {
+  it('fails after a minute, with the cast left to play here', async () => {
+    const { phone, tv } = await startAppWithTv();
+    tv.state.ignoresPlay = true;
+    await phone.casting.castFile(tv.id, (await addVideo(phone, 'Low Tide (2021).mp4')).fileId, {
+      startSec: 720,
+    });
+    phone.clock.advance(60_001);
+    await pollCastUntil(phone, ({ status }) => status.state === 'failed');
+    expect((await phone.casting.stopCasting()).startSec).toBe(720);
+  });
+});
+
+describe('progress', () => {
+  it('is saved every 10 s', async () => {
+    const { phone, fileId, playTo } = await startCast();
+    phone.clock.advance(10_000);
+    await playTo(1400);
+    await phone.casting.refreshStatus();
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 1400, seen: false });
+  });
+
+  it('is saved when the TV’s own remote pauses', async () => {
+    const { phone, tv, fileId } = await startCast();
+    Object.assign(tv.state, { positionSec: 845, transportState: 'PAUSED_PLAYBACK' });
+    await pollCastUntil(phone, ({ status }) => status.state === 'paused');
+    await phone.casting.refreshStatus();
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 845, seen: false });
+  });
+
+  it('survives the position 0 that a stopped TV reports', async () => {
+    const { phone, tv, fileId, playTo } = await startCast();
+    await playTo(845);
+    tv.state.transportState = 'STOPPED';
+    await waitForCastEnd(phone);
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 845, seen: false });
+  });
+
+  it('takes no position from a video that somebody else sent to the TV', async () => {
+    const { phone, tv, fileId, playTo } = await startCast();
+    await playTo(845);
+    Object.assign(tv.state, { url: 'http://127.0.0.1/other.mp4', positionSec: 5900 });
+    await waitForCastEnd(phone);
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 845, seen: false });
+  });
+
+  it('ignores the old position that a TV reports just after a seek', async () => {
+    const { phone, tv } = await startCast();
+    await phone.casting.seekTo(3000);
+    tv.state.positionSec = 0;
+    await phone.casting.refreshStatus();
+    expect(phone.casting.store.getState().cast.status.positionSec).toBe(3000);
+  });
+
+  it('marks the file seen at 90%', async () => {
+    const { phone, fileId, playTo } = await startCast();
+    await playTo(91 * 60);
+    await phone.casting.stopCasting();
+    expect((await readProgress(phone, fileId)).seen).toBe(true);
+  });
+
+  it('is read when the TV fetches the file, since Android stops timers while locked', async () => {
+    const { phone, tv } = await startCast();
+    const { setTimeout: setRealTimeout } = globalThis;
+    const timerSpy = jest.spyOn(globalThis, 'setTimeout');
+    timerSpy.mockImplementation((callback, delayMs) =>
+      setRealTimeout(delayMs === 1000 ? () => {} : callback, delayMs),
+    );
+    addCleanup(() => timerSpy.mockRestore());
+    await phone.casting.refreshStatus();
+    tv.state.positionSec = 600;
+    phone.clock.advance(2000);
+    await (await fetch(tv.state.url)).arrayBuffer();
+    expect(await waitForState(phone.casting.store, ({ cast }) => cast.status.positionSec)).toBe(600);
+  });
+});
+
+describe('commands', () => {
+  it('takes back a seek that the TV refuses', async () => {
+    const { phone, tv, playTo } = await startCast();
+    await playTo(100);
+    tv.state.refusesSeek = true;
+    await expect(phone.casting.seekTo(5900)).rejects.toMatchObject({ code: 'targetRefused' });
+    expect(phone.casting.store.getState().cast.status.positionSec).toBe(100);
+  });
+
+  it('does not mark the file seen for a seek that the TV refuses', async () => {
+    const { phone, tv, fileId, playTo } = await startCast();
+    await playTo(100);
+    tv.state.refusesSeek = true;
+    phone.clock.advance(10_000);
+    await phone.casting.seekTo(5900).catch(() => {});
+    await phone.casting.stopCasting();
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 100, seen: false });
+  });
+
+  it('sends no command that the target does not support', async () => {
+    const { phone } = await startCast();
+    await phone.casting.sendCommand({ type: 'setSpeed', speed: 2 });
+    expect(phone.casting.store.getState().cast.status.speed).toBe(1);
+  });
+
+  it('stops the TV and the server when casting stops', async () => {
+    const { phone, tv } = await startCast();
+    await phone.casting.stopCasting();
+    expect(tv.state.transportState).toBe('STOPPED');
+    expect(phone.localServer.store.getState().origin).toBeNull();
+  });
+});
+
+describe('the end of an episode', () => {
+  async function endFirstEpisode({ nextMedia, autoplayNext = true } = {}) {
+    const { phone, tv, fileId, playTo, addEpisode, cast } = await startCast({
+      path: 'Tin Harbor S01E01.mp4',
+    });
+    const next = await addEpisode('Tin Harbor S01E02.mp4', nextMedia);
+    await phone.settings.update({ autoplayNext });
+    await cast();
+    await playTo(5999);
+    tv.state.transportState = 'STOPPED';
+    await pollCastUntil(phone, (current) => current?.media.fileId !== fileId);
+    return { phone, fileId, nextFileId: next.fileId };
+  }
+
+  it('marks it seen and casts the next one', async () => {
+    const { phone, fileId, nextFileId } = await endFirstEpisode();
+    expect((await readProgress(phone, fileId)).seen).toBe(true);
+    expect((await pollCastUntil(phone, isPlaying)).media.fileId).toBe(nextFileId);
+  });
+
+  it('ends the cast when autoplay is off', async () => {
+    const { phone } = await endFirstEpisode({ autoplayNext: false });
+    expect(phone.casting.store.getState().cast).toBeNull();
+  });
+
+  it('reports a next episode that the TV cannot play', async () => {
+    const { phone } = await endFirstEpisode({ nextMedia: { container: 'avi' } });
+    expect((await waitForState(phone.casting.store, (state) => state.nextFailure)).error.code).toBe(
+      'containerUnsupported',
+    );
+  });
+});
+
+describe('a target that disappears', () => {
+  async function loseTarget() {
+    const context = await startCast();
+    await context.playTo(600);
+    context.tv.state.isOffline = true;
+    await pollCastUntil(context.phone, (cast) => !cast.isConnected);
+    await context.phone.casting.refreshStatus();
+    return context;
+  }
+
+  it('leaves the position saved', async () => {
+    const { phone, fileId } = await loseTarget();
+    expect(await readProgress(phone, fileId)).toEqual({ positionSec: 600, seen: false });
+  });
+
+  it('plays here from that position', async () => {
+    const { phone, fileId } = await loseTarget();
+    await phone.handOff.playHere();
+    expect(phone.playback.store.getState()).toMatchObject({ playable: { fileId }, positionSec: 600 });
+  });
+
+  it('is followed again when it returns', async () => {
+    const { phone, tv } = await loseTarget();
+    Object.assign(tv.state, { isOffline: false, positionSec: 630 });
+    expect((await pollCastUntil(phone, (cast) => cast.isConnected)).status.positionSec).toBe(630);
+  });
+});
+
+describe('hand-off', () => {
+  it('plays on here when the target cannot be reached', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');
+    await phone.playback.openFile(fileId, { startSec: 300 });
+    tv.state.isOffline = true;
+    await expect(phone.handOff.continueOn(tv.id)).rejects.toMatchObject({ code: 'unreachable' });
+    expect(phone.playback.store.getState()).toMatchObject({ isPlaying: true, positionSec: 300 });
+  });
+
+  it('ends the cast when its file is opened on the phone', async () => {
+    const { phone, tv, fileId } = await startCast();
+    await phone.playback.openFile(fileId);
+    await waitForState(phone.casting.store, ({ cast }) => cast === null);
+    expect(tv.state.transportState).toBe('STOPPED');
+  });
+});
+
+describe('what a TV is served', () => {
+  it('advertises byte seeking on HEAD', async () => {
+    const { tv } = await startCast();
+    const response = await fetch(tv.state.url, {
+      method: 'HEAD',
+      headers: { 'getcontentFeatures.dlna.org': '1' },
+    });
+    expect(response.headers.get('contentFeatures.dlna.org')).toContain('DLNA.ORG_OP=01');
+  });
+
+  it('answers a ranged GET with 206 and its Content-Range', async () => {
+    const { tv } = await startCast();
+    const sizeBytes = (await fetch(tv.state.url, { method: 'HEAD' })).headers.get('content-length');
+    const response = await fetch(tv.state.url, { headers: { Range: 'bytes=4-7' } });
+    expect([response.status, response.headers.get('content-range'), await response.text()]).toEqual([
+      206,
+      `bytes 4-7/${sizeBytes}`,
+      'ftyp',
+    ]);
+  });
+
+  async function castWithSubtitle(name, content) {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await importVideo(phone, 'Low Tide (2021).mp4');
+    await phone.importer.importFiles([createPickedFile(name, content)]);
+    await phone.casting.castFile(tv.id, fileId);
+    return { tv, subtitleUrl: /<sec:CaptionInfoEx sec:type="srt">(.*?)</.exec(tv.state.didl)?.[1] };
+  }
+
+  it('offers the subtitle file beside the video, as SubRip', async () => {
+    const { subtitleUrl } = await castWithSubtitle(
+      'Low Tide (2021).tr.vtt',
+      'WEBVTT\n\n00:01.000 --> 00:02.000\nGüle güle, görüşürüz\n',
+    );
+    expect(await (await fetch(subtitleUrl)).text()).toBe(
+      '1\r\n00:00:01,000 --> 00:00:02,000\r\nGüle güle, görüşürüz\r\n\r\n',
+    );
+  });
+
+  it('names the subtitle in the video’s CaptionInfo.sec header', async () => {
+    const { tv, subtitleUrl } = await castWithSubtitle(
+      'Low Tide (2021).srt',
+      '1\n00:00:01,000 --> 00:00:02,000\nHello\n',
+    );
+    expect((await fetch(tv.state.url, { method: 'HEAD' })).headers.get('CaptionInfo.sec')).toBe(subtitleUrl);
+  });
+
+  it('plays the video without a subtitle file that is damaged', async () => {
+    const { tv, subtitleUrl } = await castWithSubtitle('Low Tide (2021).srt', 'no cues');
+    expect([tv.state.transportState, subtitleUrl]).toEqual(['PLAYING', undefined]);
+  });
+});
+
+describe('the lock screen', () => {
+  it('shows the cast', async () => {
+    const { phone } = await startCast({ startSec: 720 });
+    await phone.casting.refreshStatus();
+    expect(phone.adapters.lockScreenControls.content).toMatchObject({
+      name: 'Low Tide',
+      deviceName: 'Living room TV',
+      isPlaying: true,
+      positionSec: 720,
+    });
+  });
+
+  it('is not updated for a position that advances with the clock', async () => {
+    const { phone, playTo } = await startCast();
+    await phone.casting.refreshStatus();
+    const { showCount } = phone.adapters.lockScreenControls;
+    phone.clock.advance(60_000);
+    await playTo(61);
+    await phone.casting.refreshStatus();
+    expect(phone.adapters.lockScreenControls.showCount).toBe(showCount);
+  });
+
+  it.each([
+    [{ type: 'pause' }, { transportState: 'PAUSED_PLAYBACK' }],
+    [{ type: 'seek', positionSec: 2000 }, { positionSec: 2000 }],
+    [{ type: 'seekForward' }, { positionSec: 910 }],
+    [{ type: 'seekBack' }, { positionSec: 890 }],
+    [{ type: 'stop' }, { transportState: 'STOPPED' }],
+  ])('obeys %j from the TV’s latest position', async (action, expected) => {
+    const { phone, tv } = await startCast();
+    tv.state.positionSec = 900;
+    await phone.adapters.lockScreenControls.pressButton(action);
+    expect(tv.state).toMatchObject(expected);
+  });
+
+  it('is cleared, and may sleep, when casting stops', async () => {
+    const { phone } = await startCast();
+    await phone.casting.stopCasting();
+    await new Promise(setImmediate);
+    expect([phone.adapters.lockScreenControls.content, phone.adapters.keepAwake.activeTags.size]).toEqual([
+      null,
+      0,
+    ]);
+  });
+
+  it.each([
+    ['stays awake where a locked app is suspended', false, true],
+    ['may sleep where a locked app keeps serving', true, false],
+  ])('%s', async (_description, keepsAppRunning, expected) => {
+    const { phone } = await startCast({
+      adapters: { lockScreenControls: createMemoryLockScreenControls({ keepsAppRunning }) },
+    });
+    expect(phone.adapters.keepAwake.activeTags.has('casting')).toBe(expected);
+  });
+});
