@@ -20,7 +20,11 @@ import { usePlayerWindowEffects } from './usePlayerWindowEffects';
 function PlayerLayers() {
   const { isLandscape } = useLayout();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const isChromeVisible = useControlsVisibility(isScreenReaderEnabled);
+  // A side sheet leaves the picture uncovered. The cast sheet belongs to its button, which must stay mounted.
+  const hasSideSheet = usePlayerUiState(
+    ({ openSheet }) => isLandscape && openSheet !== null && openSheet !== 'cast',
+  );
+  const isChromeVisible = useControlsVisibility(isScreenReaderEnabled) && !hasSideSheet;
   const isLocked = usePlayerUiState((state) => state.isLocked);
   const hasError = usePlayback((state) => state.status === 'error');
   const areControlsVisible = isChromeVisible && !isLocked;

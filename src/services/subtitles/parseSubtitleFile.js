@@ -29,17 +29,16 @@ function createEncodingError(fileName, cause) {
   return new AppError('subtitleEncoding', message, { cause });
 }
 
+/** ASCII is the same in every candidate encoding, so the sample includes the first byte that is not. */
+function getDetectionSample(bytes) {
+  const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
+  const startIndex = Math.max(0, Math.min(firstNonAsciiIndex, bytes.length - DETECTION_SAMPLE_BYTES));
+  return bytes.subarray(startIndex, startIndex + DETECTION_SAMPLE_BYTES);
+}
+
 function decodeText(bytes, fileName) {
-  // ASCII is the same in every candidate encoding, so the sample starts at the first byte that is not.
-  const sampleStart = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
   try {
-    return legacyHookDecode(
-      bytes,
-      chardet.detect(bytes.subarray(sampleStart, sampleStart + DETECTION_SAMPLE_BYTES)),
-    );
+    return legacyHookDecode(bytes, chardet.detect(getDetectionSample(bytes)));
   } catch (cause) {
     throw createEncodingError(fileName, cause);
   }

@@ -126,8 +126,8 @@ describe('encodings', () => {
   });
 
   it('reads a UTF-8 file whose only accent comes after 20 kB of ASCII', async () => {
-    const text = `${createSrt('We are on the way to the harbor.').repeat(320)}${createSrt('Café')}`;
-    expect((await parseTexts(text)).at(-1)).toBe('Café');
+    const text = `${createSrt('How long have you known about my boat?').repeat(300)}${createSrt('The café and the end')}`;
+    expect((await parseTexts(text)).at(-1)).toBe('The café and the end');
   });
 });
 

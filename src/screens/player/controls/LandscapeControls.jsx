@@ -2,19 +2,21 @@ import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
 import { InlinePrompts } from '../overlays/PlayerPrompts';
-import { OptionButtons, RotateButton } from './OptionButtons';
+import { ContentsButtons, OptionButtons, RotateButton } from './OptionButtons';
 import { PlayerTitle } from './PlayerTitle';
 import { SeekBar } from './SeekBar';
 import { TimeDisplay } from './TimeDisplay';
 import { TopBar } from './TopBar';
 import { TransportButtons } from './TransportButtons';
 
+const MIN_LABELLED_WIDTH_PT = 840;
+
 /** The controls over a video that fills the window. */
 export function LandscapeControls() {
-  const { isTablet } = useLayout();
+  const { isTablet, width } = useLayout();
   return (
     <View pointerEvents="box-none" className="flex-1 justify-between">
-      <TopBar>
+      <TopBar action={<RotateButton />}>
         <PlayerTitle variant={isTablet ? 'title' : 'heading'} />
       </TopBar>
       <View pointerEvents="box-none" className={`absolute inset-0 justify-center ${isTablet ? '' : 'pb-12'}`}>
@@ -31,7 +33,7 @@ export function LandscapeControls() {
             contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', gap: 8 }}
           >
             <OptionButtons />
-            <RotateButton />
+            <ContentsButtons hasLabels={width >= MIN_LABELLED_WIDTH_PT} />
           </ScrollView>
         </View>
       </View>

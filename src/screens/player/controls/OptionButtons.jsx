@@ -17,14 +17,16 @@ import { PillButton, RoundButton } from './PillButton';
 /** iPadOS and Android ignore an app's orientation request on screens of this size. */
 const MIN_FREELY_ROTATING_SIDE_PT = 600;
 
-/** The buttons that open the Player's sheets. The caller lays them out. */
-export function OptionButtons() {
+function useSheetOpener() {
   const { store } = usePlayerUi();
+  return (openSheet) => () => store.setState({ openSheet });
+}
+
+/** Speed, aspect, and audio and subtitles. The caller lays them out. */
+export function OptionButtons() {
+  const createOpener = useSheetOpener();
   const speed = usePlayback((state) => formatSpeed(state.speed));
   const aspect = usePlayback((state) => ASPECT_MODES.find((mode) => mode.id === state.aspectMode).name);
-  const hasChapters = usePlayback((state) => state.playable?.chapters.length > 1);
-  const isEpisode = usePlayback((state) => state.playable?.isEpisode);
-  const createOpener = (openSheet) => () => store.setState({ openSheet });
   return (
     <>
       <PillButton
@@ -40,10 +42,24 @@ export function OptionButtons() {
         onPress={createOpener('aspect')}
       />
       <PillButton icon={Captions} label="Audio & subtitles" onPress={createOpener('tracks')} />
+    </>
+  );
+}
+
+/** Chapters and episodes, where the video has them. */
+export function ContentsButtons({ hasLabels }) {
+  const createOpener = useSheetOpener();
+  const hasChapters = usePlayback((state) => state.playable?.chapters.length > 1);
+  const isEpisode = usePlayback((state) => state.playable?.isEpisode);
+  const ContentsButton = hasLabels ? PillButton : RoundButton;
+  return (
+    <>
       {hasChapters ? (
-        <PillButton icon={ListOrdered} label="Chapters" onPress={createOpener('chapters')} />
+        <ContentsButton icon={ListOrdered} label="Chapters" onPress={createOpener('chapters')} />
       ) : null}
-      {isEpisode ? <PillButton icon={ListVideo} label="Episodes" onPress={createOpener('episodes')} /> : null}
+      {isEpisode ? (
+        <ContentsButton icon={ListVideo} label="Episodes" onPress={createOpener('episodes')} />
+      ) : null}
     </>
   );
 }

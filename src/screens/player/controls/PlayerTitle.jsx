@@ -6,9 +6,10 @@ import { findChapterIndex, getChapterName } from '../../../domain/playback/chapt
 import { usePlayback } from '../../../hooks/usePlayback';
 import { MAX_CONTROL_FONT_SCALE } from './PillButton';
 
-function selectDetails({ playable, positionSec }) {
+function selectDetails({ status, playable, positionSec }) {
   if (!playable) return '';
-  const chapterIndex = playable.isEpisode ? -1 : findChapterIndex(playable.chapters, positionSec);
+  const showsChapter = !playable.isEpisode && status !== 'error';
+  const chapterIndex = showsChapter ? findChapterIndex(playable.chapters, positionSec) : -1;
   return joinDetails(
     playable.subtitle,
     chapterIndex !== -1 && getChapterName(playable.chapters, chapterIndex),

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../../hooks/useLayout';
 import { InlinePrompts } from '../overlays/PlayerPrompts';
-import { OptionButtons, RotateButton } from './OptionButtons';
+import { ContentsButtons, OptionButtons, RotateButton } from './OptionButtons';
 import { PlayerTitle } from './PlayerTitle';
 import { SeekBar } from './SeekBar';
 import { TimeDisplay } from './TimeDisplay';
@@ -23,10 +23,11 @@ export function PortraitControls() {
       >
         <View pointerEvents="box-none" className="px-2">
           <InlinePrompts className="pb-3" />
-          <View pointerEvents="box-none" className="flex-row items-center gap-3">
+          <View pointerEvents="box-none" className="flex-row items-center gap-2">
             <View pointerEvents="none" className="flex-1">
               <PlayerTitle variant="title" />
             </View>
+            <ContentsButtons />
             <RotateButton />
           </View>
           <SeekBar />

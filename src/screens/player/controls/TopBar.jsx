@@ -30,8 +30,8 @@ function PictureInPictureButton() {
   );
 }
 
-/** Close and mini player on the left, then `children`, then Cast, picture in picture and lock. */
-export function TopBar({ children }) {
+/** Close and mini player on the left, then `children`, `action`, and Cast, picture in picture and lock. */
+export function TopBar({ action, children }) {
   const navigation = useNavigation();
   const { playback } = useServices();
   const { store } = usePlayerUi();
@@ -42,6 +42,7 @@ export function TopBar({ children }) {
       <View pointerEvents="none" className="flex-1 px-1">
         {children}
       </View>
+      {action}
       <View className={`flex-row px-1 ${GLASS_CLASS_NAME}`}>
         <PlayerCastButton onOpenChange={(isOpen) => store.setState({ openSheet: isOpen ? 'cast' : null })} />
         <PictureInPictureButton />

@@ -41,7 +41,7 @@ export function NextEpisodeCard({ episode, countdownSec, canCancel }) {
   const { playback } = useServices();
   const duration = episode.durationSec && formatDuration(episode.durationSec);
   return (
-    <View className="w-[344px] max-w-full gap-3 rounded-sheet border border-border bg-surface p-3">
+    <View className="w-[358px] max-w-full gap-3 rounded-sheet border border-border bg-surface p-3">
       <View className="flex-row items-center gap-3">
         <Artwork uri={episode.artworkUri} name={episode.name} shape="wide" width={128} hasName={false}>
           {countdownSec === null ? null : <CountdownRing countdownSec={countdownSec} />}
