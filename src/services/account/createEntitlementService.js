@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../domain/AppError';
 import { getEffectiveTier } from '../../domain/tiers';
 import { runInBackground } from '../backgroundTasks';
 import { loadSyncSession, updateSyncSession } from '../database/repositories/syncSessionRepository';
+import { attemptInBackground } from './attemptInBackground';
 
 const FREE_ENTITLEMENT = { tier: 'free', expiresAt: null, familyShared: false, trialUsed: false };
 const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
@@ -13,6 +14,7 @@ const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
  */
 export function createEntitlementService({ database, session, appState, clock }) {
   const store = createStore(() => FREE_ENTITLEMENT);
+  const runExclusively = pLimit(1);
   let unsubscribers = [];
   let expiryTimer = null;
 
@@ -38,17 +40,24 @@ export function createEntitlementService({ database, session, appState, clock })
     await loadEntitlement();
   }
 
+  /** Sends a request that the server answers with an `Entitlement`, and stores that unless the account has changed. */
+  async function sendRequest(request) {
+    const { accountId, send } = await session.bindAccount();
+    // One at a time, so that a late reply cannot undo a purchase.
+    await runExclusively(async () => {
+      const entitlement = await send(request);
+      if (session.store.getState().account?.uid === accountId) await accept(entitlement);
+    });
+  }
+
   /** Asks the server, if signed in. Rejects as `api.send` does, and then keeps the stored entitlement. */
   async function refresh() {
     await loadEntitlement();
-    const { account } = session.store.getState();
-    if (!account) return;
-    const entitlement = await session.send({ method: 'GET', url: '/entitlement' });
-    if (session.store.getState().account === account) await accept(entitlement);
+    if (session.store.getState().account) await sendRequest({ method: 'GET', url: '/entitlement' });
   }
 
   function requestRefresh() {
-    runInBackground(refresh().catch((error) => (error instanceof AppError ? null : Promise.reject(error))));
+    attemptInBackground(refresh());
   }
 
   session.store.subscribe(() => runInBackground(loadEntitlement()));
@@ -56,6 +65,7 @@ export function createEntitlementService({ database, session, appState, clock })
   return {
     store,
     accept,
+    sendRequest,
     refresh,
     load: loadEntitlement,
 

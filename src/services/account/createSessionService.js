@@ -37,13 +37,13 @@ export function createSessionService({ database, secureStore, crypto, api, repli
   const getDeviceId = () => (deviceIdPromise ??= loadDeviceId());
 
   /** Signs out on this device only. The library, what the viewer sees and the account's unsent changes stay. */
-  async function endSession({ wasRevoked = false, isAccountDeleted = false } = {}) {
+  async function endSession({ wasRevoked = false, deletedAccountId = null } = {}) {
+    // Cleared first, so that the 401 of a request in flight does not count as a revocation.
+    token = null;
     await database.transaction(async (transaction) => {
-      const { accountId } = await loadSyncSession(transaction);
-      if (isAccountDeleted && accountId) await replica.releaseState(transaction, accountId);
+      if (deletedAccountId) await replica.releaseState(transaction, deletedAccountId);
       await updateSyncSession(transaction, SIGNED_OUT);
     });
-    token = null;
     store.setState({ account: null, wasRevoked });
     await secureStore.removeItem(TOKEN_KEY);
   }
@@ -92,9 +92,10 @@ export function createSessionService({ database, secureStore, crypto, api, repli
     /** Resolves to `{ accountId, deviceId, send }`, whose `send` never speaks for an account that signs in later. */
     async bindAccount() {
       const boundToken = token;
-      const accountId = store.getState().account.uid;
+      const { account } = store.getState();
+      if (!account) throw new AppError('signedOut', 'Not signed in: account=null');
       return {
-        accountId,
+        accountId: account.uid,
         deviceId: await getDeviceId(),
         send: (request) => sendWithToken(boundToken, request),
       };
