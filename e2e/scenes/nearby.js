@@ -85,6 +85,15 @@ export const scenes = [
       await app.page.getByText('Let them play here').evaluate((row) => row.scrollIntoView());
     },
   },
+  {
+    name: 'nearby-casting-bar',
+    async open(app) {
+      await openRemote(app, 'Living room TV', 'Salt Road');
+      await getButton(app, 'Close remote').click();
+      await app.navigate('Library');
+      await getButton(app, 'Pause on Living room TV').waitFor();
+    },
+  },
   { name: 'nearby-remote-tv', open: (app) => openRemote(app, 'Living room TV', 'Salt Road') },
   {
     name: 'nearby-remote-tablet',

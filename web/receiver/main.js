@@ -11,7 +11,7 @@ const token = await openSession({
   sessionPath: SESSION_PATH,
   container: document.getElementById('sign-in'),
   heading: 'Watch on this screen',
-  hint: 'Enter the code that Kinora shows on your phone.',
+  hint: 'Enter the code shown in Kinora.',
 });
 
 const video = document.getElementById('video');

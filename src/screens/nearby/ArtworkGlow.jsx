@@ -22,7 +22,7 @@ export function ArtworkGlow({ uri, name }) {
         <LinearGradient colors={getNameGradient(name)} style={StyleSheet.absoluteFill} />
       )}
       <LinearGradient
-        colors={[withAlpha(colors.background, 0.6), colors.background]}
+        colors={[withAlpha(colors.background, 0.68), colors.background]}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -90,7 +90,8 @@ function AirPlayRow({ Picker }) {
 
 /** The devices that can play a video, with the ways to add a computer or an AirPlay screen. */
 export function CastTargetGroup({ title, devices, pendingRequest, onSelect, onAddComputer }) {
-  const { nearby, playback } = useServices();
+  const { nearby, playback, browserReceivers } = useServices();
+  const isServingPage = useStore(browserReceivers.store, ({ isEnabled }) => isEnabled);
   const activeDevice = useCast(({ device }) => device);
   const hasLocalPlayback = useStore(playback.store, ({ playable }) => playable !== null);
   const targets = devices.filter(({ roles }) => roles.includes('castTarget'));
@@ -116,7 +117,8 @@ export function CastTargetGroup({ title, devices, pendingRequest, onSelect, onAd
         icon={MonitorPlay}
         tint="amber"
         title="Any computer"
-        subtitle="Watch in its browser"
+        subtitle={isServingPage ? 'On for browsers with the code' : 'Watch in its browser'}
+        status={isServingPage ? 'success' : undefined}
         onPress={onAddComputer}
       />
     </ListGroup>

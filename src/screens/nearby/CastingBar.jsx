@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import Cast from 'lucide-react-native/icons/cast';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -15,7 +15,9 @@ export function CastingBar() {
   const cast = useCast();
   const sendCommand = useSendCommand();
   const playHere = usePlayHere();
-  if (!cast) return null;
+  const isOnHub = useNavigationState(({ routes, index }) => routes[index].name === 'Nearby');
+  // The hub has a card of its own.
+  if (!cast || isOnHub) return null;
 
   const { media, device, status } = cast;
   const isInterrupted = isCastInterrupted(cast);
@@ -24,7 +26,7 @@ export function CastingBar() {
   const detailColor = isInterrupted ? 'warning' : 'accentText';
 
   return (
-    <View className="mx-2 mb-2 max-w-[560px] overflow-hidden rounded-card border border-border bg-raised">
+    <View className="mx-2 mb-2  overflow-hidden rounded-card border border-border bg-raised">
       <View className="flex-row items-center pr-2">
         <Touchable
           aria-label={`${media.name}, ${detail}, open the remote`}

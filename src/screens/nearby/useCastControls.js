@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { useAction } from '../../hooks/useAction';
 import { useCast } from '../../hooks/useCast';
 import { useServices } from '../../hooks/useServices';
+import { navigationRef } from '../../navigation/navigationRef';
 import { describeNearbyError } from './wording';
 
 /** Returns `{ run, isPending }` for a request to the cast target. A failure becomes a toast. */
@@ -19,8 +19,8 @@ export function useSendCommand() {
 
 /** Brings the cast back to this device and opens the Player. */
 export function usePlayHere() {
-  const navigation = useNavigation();
-  return useCastAction(useServices().handOff.playHere, { onSuccess: () => navigation.navigate('Player') });
+  // The remote closes with the cast, before the Player opens.
+  return useCastAction(useServices().handOff.playHere, { onSuccess: () => navigationRef.navigate('Player') });
 }
 
 /**

@@ -29,9 +29,8 @@ export function describeNearbyError(error, deviceName) {
       return `${deviceName} has stopped sharing its library.`;
     case 'notFound':
       return 'This video isn’t in your library, or it was removed.';
+    case 'sourceUnavailable':
     case 'needsConnection':
-    case 'sourcePaused':
-    case 'authExpired':
       return 'This video isn’t available right now. Check its source and try again.';
     case 'wifiOff':
       return 'Connect to Wi-Fi and try again.';

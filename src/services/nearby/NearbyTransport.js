@@ -31,8 +31,9 @@
  *
  * @typedef {object} CastTarget
  * @property {import('../../domain/nearby/castCapabilities').CastCapabilities} capabilities
- * @property {(media: CastMedia, options: { startSec: number, speed: number })
- *   => Promise<{ isStreamedFromPhone: boolean }>} load Starts playback.
+ * @property {(media: CastMedia, options: { startSec: number, speed: number, onActivity?: () => void })
+ *   => Promise<{ isStreamedFromPhone: boolean }>} load Starts playback. A target that reports by itself
+ *   calls `onActivity` with each report.
  * @property {(command: import('../../domain/nearby/castMessages').CastCommand) => Promise<void>} sendCommand
  * @property {() => Promise<import('../../domain/nearby/castMessages').CastStatus>} getStatus
  * @property {() => Promise<void>} release Revokes the target's access to the file. Sends nothing.

@@ -19,7 +19,7 @@ export function RemoteHeader({ deviceName, onChooseDevice }) {
       <Touchable
         aria-label={`Casting to ${deviceName}, continue on another device`}
         onPress={onChooseDevice}
-        className="min-h-11 shrink flex-row items-center gap-2 rounded-full bg-foreground/10 px-4"
+        className="min-h-11 shrink flex-row items-center gap-2 rounded-full border border-border bg-raised px-4"
       >
         <Icon icon={Cast} size={18} color="accentText" />
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">

@@ -20,7 +20,7 @@ export function RemoteInterruption({ onChooseDevice }) {
         <Banner
           tone="danger"
           title={`${device.name} can’t play this video`}
-          message="It may not support this file’s picture or sound format."
+          message="It may not support this file’s picture or sound, or the stream was cut off."
         />
       ) : (
         <Banner

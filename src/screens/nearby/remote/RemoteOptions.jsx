@@ -24,7 +24,7 @@ function OptionTile({ icon, label, isPending, onPress }) {
       aria-label={label}
       disabled={isPending}
       onPress={onPress}
-      className="min-h-16 shrink grow basis-16 items-center justify-center gap-1.5 rounded-card border border-border bg-surface px-1 py-2.5"
+      className="min-h-16 min-w-16 shrink grow items-center justify-center gap-1.5 rounded-card border border-border bg-surface px-1.5 py-2.5"
     >
       <Icon icon={icon} />
       <Text variant="caption" maxFontSizeMultiplier={1.4} className="text-center">

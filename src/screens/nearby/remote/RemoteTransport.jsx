@@ -17,7 +17,7 @@ export function RemoteTransport() {
   const seek = useCastAction(useServices().casting.seekBy);
   const isPaused = state === 'paused';
   const isLoading = state === 'loading';
-  const seekProps = { size: 56, className: 'bg-foreground/10', onSeek: seek.run };
+  const seekProps = { size: 56, className: 'bg-raised', onSeek: seek.run };
 
   return (
     <View className="flex-row items-center justify-center gap-8">

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -113,7 +113,7 @@ function TitleContent({ deviceId, deviceName, title, onPlaying }) {
           <Text variant="secondary" color="muted" className="mb-2">
             {title.caption}
           </Text>
-          <Badge icon={Lock} label="Encrypted stream" />
+          <Badge icon={ShieldCheck} iconColor="success" label="Encrypted stream" />
         </View>
       </View>
       {isSingleMovie ? <MoviePlayButton video={title.videos[0]} {...playProps} /> : null}

@@ -17,7 +17,7 @@ export function connectBrowserTarget({ localServer, receiver }) {
     }
   }
 
-  async function load(media, { startSec, speed }) {
+  async function load(media, { startSec, speed, onActivity }) {
     assertConnected();
     const previousLink = link;
     link = await localServer.shareMedia({
@@ -26,7 +26,7 @@ export function connectBrowserTarget({ localServer, receiver }) {
       extension: media.container,
     });
     await previousLink?.revoke();
-    receiver.subtitles = media.subtitles;
+    Object.assign(receiver, { subtitles: media.subtitles, onActivity });
     connection.sendMessage({
       type: 'load',
       path: link.path,

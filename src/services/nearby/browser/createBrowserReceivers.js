@@ -69,9 +69,10 @@ export function createBrowserReceivers({ localServer, localNetworkPermission, cr
     createReceiverRoute('GET', '/messages', async ({ connection }, { query, signal }) => ({
       json: { messages: await connection.pollMessages(Number(query.after), signal) },
     })),
-    createReceiverRoute('POST', '/status', async ({ connection }, request) => {
+    createReceiverRoute('POST', '/status', async ({ connection, onActivity }, request) => {
       const { appliedSequence, status } = await request.readJson(reportSchema);
       connection.reportStatus(appliedSequence, status);
+      onActivity?.();
       return { json: {} };
     }),
     createReceiverRoute('GET', '/subtitles/:subtitleId', async ({ subtitles }, { params }) => {

@@ -48,6 +48,14 @@ describe('starting', () => {
     expect(tv.state.url).toBe('');
   });
 
+  it('refuses a file that cannot be read, and sends the TV nothing', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');
+    await phone.adapters.fileSystem.remove(`media/${fileId}.mp4`);
+    await expect(phone.casting.castFile(tv.id, fileId)).rejects.toMatchObject({ code: 'sourceUnavailable' });
+    expect(tv.state.url).toBe('');
+  });
+
   it('keeps the saved position when a TV that cannot seek starts from 0', async () => {
     const { phone, tv } = await startAppWithTv();
     const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');

@@ -6,7 +6,7 @@ import { canPlayContainer, canSendCommand } from '../../../domain/nearby/castCap
 import { clampPosition, isEndOfMedia } from '../../../domain/playback/timeline';
 import { createProgressRecorder } from '../../playback/createProgressRecorder';
 import { createCastSession } from './createCastSession';
-import { observeReads } from './observeReads';
+import { assertReadable, observeReads } from './mediaReads';
 
 /**
  * @typedef {object} Cast
@@ -97,6 +97,7 @@ export function createCastingService({ discovery, loadCastMedia, viewing, sync, 
       const message = `Target cannot open the container: container=${container} device=${device.name}`;
       throw new AppError('containerUnsupported', message, { container });
     }
+    await assertReadable(media);
     const start = {
       positionSec: startSec ?? media.startSec,
       durationSec,
@@ -108,10 +109,11 @@ export function createCastingService({ discovery, loadCastMedia, viewing, sync, 
       isComplete: isPreviousComplete,
     });
     try {
-      const observedMedia = observeReads(media, () => current?.session.refreshStatusIfDue());
-      const { isStreamedFromPhone } = await target.load(observedMedia, {
+      const onActivity = () => current?.session.refreshStatusIfDue();
+      const { isStreamedFromPhone } = await target.load(observeReads(media, onActivity), {
         startSec: start.positionSec,
         speed: start.speed,
+        onActivity,
       });
       const session = openSession(target, media, start);
       current = { target, session };
@@ -166,7 +168,7 @@ export function createCastingService({ discovery, loadCastMedia, viewing, sync, 
      * Plays a library file on a device, from `startSec` or from where the viewer left off.
      *
      * @param {{ startSec?: number, speed?: number }} [options]
-     * @throws {AppError} `containerUnsupported`, or a code of `NearbyTransport`
+     * @throws {AppError} `containerUnsupported`, `sourceUnavailable`, or a code of `NearbyTransport`
      */
     castFile: (deviceId, fileId, options) => enqueue(() => startCast(deviceId, fileId, options)),
 

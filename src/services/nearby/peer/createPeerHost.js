@@ -7,6 +7,8 @@ import pLimit from 'p-limit';
  */
 export function createPeerHost({ localServer, mdns, pairedDevices, getRoutes }) {
   const enqueue = pLimit(1);
+  /** Separate, because publishing can wait on the system's permission prompt. */
+  const enqueuePublication = pLimit(1);
   const leases = new Set();
   let mount = null;
   let publication = null;
@@ -24,18 +26,16 @@ export function createPeerHost({ localServer, mdns, pairedDevices, getRoutes }) 
 
   async function startServing() {
     mount = await localServer.mount(getRoutes());
-    // Not awaited: publishing waits for the system's permission prompt.
-    enqueue(updatePublication);
-    unsubscribe = localServer.store.subscribe((state, previousState) => {
-      if (state.origin !== previousState.origin) enqueue(updatePublication);
-    });
+    enqueuePublication(updatePublication);
+    // The server rebinds after a Wi-Fi change and after a suspension, and both can end the announcement.
+    unsubscribe = localServer.store.subscribe(() => enqueuePublication(updatePublication));
   }
 
   async function stopServing() {
     unsubscribe();
     await mount.unmount();
     mount = null;
-    await updatePublication();
+    enqueuePublication(updatePublication);
   }
 
   function releaseLease(lease) {
