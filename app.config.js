@@ -9,7 +9,8 @@ module.exports = {
   name: 'Kinora',
   slug: 'kinora',
   version,
-  scheme: 'kinora',
+  // Google's sign-in returns to the application id.
+  scheme: ['kinora', APPLICATION_ID],
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -17,6 +18,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    usesAppleSignIn: true,
     entitlements: { 'com.apple.developer.networking.multicast': true },
     infoPlist: {
       NSBonjourServices: ['_kinora._tcp'],
@@ -53,6 +55,8 @@ module.exports = {
       { supportsBackgroundPlayback: true, localNetworkPermission: LOCAL_NETWORK_PURPOSE },
     ],
     ['expo-media-control', { enableBackgroundAudio: false }],
+    'expo-apple-authentication',
+    'expo-web-browser',
     'expo-screen-orientation',
     'expo-background-task',
     'expo-notifications',

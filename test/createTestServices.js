@@ -1,4 +1,5 @@
 import { createServices } from '../src/services/createServices';
+import { createAccountTestAdapters } from './account/createAccountTestAdapters';
 import { createCoreTestAdapters } from './adapters/createCoreTestAdapters';
 import { addCleanup } from './cleanup';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
@@ -15,6 +16,7 @@ const FEATURE_FACTORIES = [
   createScanTestAdapters,
   createNearbyTestAdapters,
   createSourcesTestAdapters,
+  createAccountTestAdapters,
 ];
 
 /** Returns the adapters of one device with empty storage. `rootDirectory` is the app's private directory. */

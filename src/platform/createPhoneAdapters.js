@@ -1,3 +1,4 @@
+import { createAccountAdapters } from './account/createAccountAdapters';
 import { createCoreAdapters } from './core/createCoreAdapters';
 import { createLocalServerAdapters } from './localServer/createLocalServerAdapters';
 import { createNearbyAdapters } from './nearby/createNearbyAdapters';
@@ -8,6 +9,7 @@ import { createSourcesAdapters } from './sources/createSourcesAdapters';
 /** Each takes the adapters of those before it. */
 const FEATURE_FACTORIES = [
   createCoreAdapters,
+  createAccountAdapters,
   createLocalServerAdapters,
   createScanAdapters,
   createSourcesAdapters,

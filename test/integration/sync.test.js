@@ -246,6 +246,17 @@ describe('accounts', () => {
     expect(listPushes(await switchAccountWithUnsentChanges(createEmail()))).toEqual([]);
   });
 
+  it('does not tell the second account that the first has seen a movie', async () => {
+    const device = await createSignedInDevice();
+    await watchTo(device, 6000);
+    await signIn(device, createEmail());
+    await watchTo(device, 60);
+    await device.sync.syncNow();
+    expect(listPushes(device)).toMatchObject([
+      { body: { playbackStates: [{ positionSec: 60, seen: false }] } },
+    ]);
+  });
+
   it('sends the unsent changes when their account signs in again', async () => {
     const email = createEmail();
     const deviceA = await switchAccountWithUnsentChanges(email);

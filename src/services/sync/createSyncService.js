@@ -66,7 +66,10 @@ export function createSyncService(context) {
 
   function getStatusAfterFailure(error) {
     if (!isEnabled() || error.code === 'syncStopped') return 'idle';
-    if (error.code === 'devicePaused') return 'paused';
+    if (error.code === 'devicePaused') {
+      entitlement.requestRefresh();
+      return 'paused';
+    }
     if (!(error instanceof AppError)) console.error(error);
     cancelTimer();
     failureCount += 1;
@@ -86,8 +89,8 @@ export function createSyncService(context) {
         status = getStatusAfterFailure(error);
       }
     }
-    store.setState({ status });
     await refreshState();
+    store.setState({ status });
   });
 
   function requestSync() {
@@ -113,6 +116,7 @@ export function createSyncService(context) {
     /** Resolves after one attempt, whose outcome is in `store`. */
     syncNow,
     requestSync,
+    load: refreshState,
 
     /** Resolves when the newest progress is here, or after a second. */
     async pullBeforePlayback() {

@@ -2,6 +2,7 @@ import { AppError } from '../../domain/AppError';
 import { MAX_BATCH_SIZE, SUBJECTS_BY_SCOPE } from '../../domain/sync';
 import { deletePendingChanges, listStampedChanges } from '../database/repositories/outboxRepository';
 import { loadSyncSession, updateSyncSession } from '../database/repositories/syncSessionRepository';
+import { listOtherDeviceIds } from '../database/repositories/viewingRepository';
 import { decodePage, encodeBatch } from './syncMessages';
 
 /** A slower round trip, as when the app was suspended during it, says too little about the server's clock. */
@@ -34,10 +35,8 @@ async function fetchPage({ send, clock }, since) {
   return { page, clockOffsetMs: Math.round(Date.parse(page.serverTime) - sentAt - roundTripMs / 2) };
 }
 
-/** Resolves to the ids of the devices that the pulled progress came from. */
 async function pullChanges(cycle) {
   const { database, replica, changes, accountId } = cycle;
-  const deviceIds = new Set();
   let hasMore = true;
   while (hasMore) {
     const { cursor: since } = await loadSyncSession(database);
@@ -54,9 +53,7 @@ async function pullChanges(cycle) {
       return hasWidened || page.hasMore;
     });
     if (pulledChanges.length > 0) changes.emit('library');
-    for (const { deviceId } of page.playbackStates) deviceIds.add(deviceId);
   }
-  return [...deviceIds];
 }
 
 /** Restamps the changes that the server found to be in the future and drops the invalid ones, which stay local. */
@@ -119,9 +116,11 @@ function takeBatch(cycle) {
   });
 }
 
-async function learnDeviceNames(cycle, deviceIds) {
+async function learnDeviceNames(cycle) {
   const { deviceNames } = await loadSyncSession(cycle.database);
-  const unknownIds = deviceIds.filter((id) => id !== cycle.deviceId && !Object.hasOwn(deviceNames, id));
+  const unknownIds = (await listOtherDeviceIds(cycle.database)).filter(
+    (id) => !Object.hasOwn(deviceNames, id),
+  );
   if (unknownIds.length === 0) return;
   const { devices } = await cycle.send({ method: 'GET', url: '/devices' });
   const learnedNames = Object.fromEntries([
@@ -141,10 +140,10 @@ async function learnDeviceNames(cycle, deviceIds) {
  * @param {SyncCycle & { database: object, replica: object, changes: object, clock: object }} cycle
  */
 export async function runSyncCycle(cycle) {
-  const deviceIds = await pullChanges(cycle);
+  await pullChanges(cycle);
   for (let batch = await takeBatch(cycle); batch.length > 0; batch = await takeBatch(cycle))
     await sendBatch(cycle, batch);
-  await learnDeviceNames(cycle, deviceIds);
+  await learnDeviceNames(cycle);
   await runAsAccount(cycle, (transaction) =>
     updateSyncSession(transaction, { lastSyncAt: cycle.clock.now() }),
   );

@@ -6,6 +6,7 @@ import {
   listTitleIdsOfFiles,
   updateMediaFile,
 } from '../database/repositories/mediaFileRepository';
+import { loadSyncSession } from '../database/repositories/syncSessionRepository';
 import { listKeysOfTitle } from '../database/repositories/titleKeyRepository';
 import { dismissTitle, findTitleHeader, listTitleHeaders } from '../database/repositories/titleRepository';
 import { findPlaybackState, listListEntriesOfTitles } from '../database/repositories/viewingRepository';
@@ -32,18 +33,33 @@ export function createViewingService({ database, titleSummaries, clock, changes 
   async function loadViewingContext(transaction, fileId) {
     const file = await findMediaFile(transaction, fileId);
     const ownState = await findPlaybackState(transaction, fileId);
-    if (!file)
-      return { file, ownState, wasSeen: ownState?.seen ?? false, states: ownState ? [ownState] : [] };
+    const ownContext = {
+      file,
+      ownState,
+      sharedState: ownState,
+      wasSeen: ownState?.seen ?? false,
+      states: listStates([{ state: ownState }]),
+    };
+    if (!file) return ownContext;
+
     const title = await findTitleHeader(transaction, file.titleId);
     const { files, progress } = await titleSummaries.loadProgress(transaction, title);
     const segment = findSegmentOfFile(progress, fileId);
+    if (!segment) return ownContext;
     const isWholeMovie = title.kind !== 'series' && file.partNumber === null;
     return {
       file,
       ownState,
-      wasSeen: (isWholeMovie ? progress : (segment ?? ownState))?.seen ?? false,
+      sharedState: segment.state,
+      wasSeen: (isWholeMovie ? progress : segment).seen,
       states: listStates(files),
     };
+  }
+
+  /** What an earlier account saw stays on screen, but must not reach the account that is signed in now. */
+  async function isOfOtherAccount(transaction, state) {
+    const { accountId } = await loadSyncSession(transaction);
+    return accountId !== '' && state !== null && state.accountId !== accountId;
   }
 
   async function markFiles(transaction, titleIds, seen, shouldMark) {
@@ -70,13 +86,17 @@ export function createViewingService({ database, titleSummaries, clock, changes 
         );
       }
       await changeViewing(async (transaction) => {
-        const { file, ownState, wasSeen, states } = await loadViewingContext(transaction, fileId);
+        const { file, ownState, sharedState, wasSeen, states } = await loadViewingContext(
+          transaction,
+          fileId,
+        );
+        const staysSeen = wasSeen && !(await isOfOtherAccount(transaction, sharedState));
         const reportedDurationSec = isValidSeconds(durationSec) ? durationSec : 0;
         const exact = { positionSec, durationSec: reportedDurationSec || file?.durationSec || 0 };
         const payload = {
           positionSec: Math.round(positionSec),
           durationSec: Math.round(exact.durationSec),
-          seen: wasSeen || hasReachedSeenPosition(exact),
+          seen: staysSeen || hasReachedSeenPosition(exact),
         };
         if (ownState?.positionSec === payload.positionSec && ownState.seen === payload.seen) return [];
 

@@ -16,7 +16,7 @@ const TITLE_FILES_SQL = `
     ) AS isOnDevice,
     iif(states.file_id IS NULL, NULL, json_object(
       'positionSec', position_sec, 'durationSec', states.duration_sec, 'seen', json(iif(seen, 'true', 'false')),
-      'updatedAt', updated_at, 'confirmedAt', confirmed_at, 'deviceId', device_id
+      'updatedAt', updated_at, 'confirmedAt', confirmed_at, 'deviceId', device_id, 'accountId', account_id
     )) AS state
   FROM media_files AS files LEFT JOIN playback_states AS states ON states.file_id = files.id
   WHERE title_id IN ${JSON_VALUES}`;

@@ -42,3 +42,11 @@ export async function reassignViewingState(executor, fromAccountId, toAccountId)
     fromAccountId,
   ]);
 }
+
+/** Returns the ids of the other devices that stored progress came from. */
+export async function listOtherDeviceIds(executor) {
+  const rows = await executor.all(
+    'SELECT DISTINCT device_id AS deviceId FROM playback_states WHERE device_id IS NOT NULL',
+  );
+  return rows.map(({ deviceId }) => deviceId);
+}
