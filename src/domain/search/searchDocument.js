@@ -1,28 +1,35 @@
 import { foldText } from '../naming/foldText';
 import { normalizeName } from '../naming/normalizeName';
+import { getStem } from '../paths';
 import { FILTERS } from './filters';
 import { getIndexTerms } from './searchTerms';
 
 const INDEXED_FILTERS = FILTERS.filter(({ getValues }) => getValues);
 
 /**
- * @typedef {object} SearchableTitle A title with everything that search reads about it.
- * @property {number} rowId
+ * @typedef {object} TitleTexts What a query is matched against.
  * @property {string} name
  * @property {string|null} overview
- * @property {string[]} genres
  * @property {string[]} castNames
  * @property {string[]} directors
+ * @property {string[]} episodeNames
+ * @property {string[]} filePaths
+ */
+
+/**
+ * @typedef {object} TitleTraits What the indexed filters read besides.
+ * @property {number} rowId
+ * @property {string[]} genres
  * @property {string[]} studios
  * @property {string[]} countries
  * @property {string|null} originalLanguage
  * @property {string|null} certification
  * @property {string[]} sourceIds
- * @property {string[]} episodeNames
- * @property {string[]} fileNames
  * @property {object[]} files Its present files, with their probed formats.
  * @property {{ language: string|null }[]} subtitles The tracks and subtitle files of those.
  */
+
+/** @typedef {TitleTexts & TitleTraits} SearchableTitle */
 
 /** Returns the key under which a filter value is indexed, so that "Sci-Fi" and "sci fi" are one genre. */
 export function getFacetKey(value) {
@@ -46,7 +53,9 @@ export function createSearchDocument(title) {
     // The joined spelling lets "spiderman" find "Spider-Man".
     nameTerms: getIndexTerms(`${title.name} ${normalizeName(title.name)}`),
     peopleTerms: getIndexTerms([...title.castNames, ...title.directors].join(' ')),
-    detailTerms: getIndexTerms([title.overview ?? '', ...title.episodeNames, ...title.fileNames].join(' ')),
+    detailTerms: getIndexTerms(
+      [title.overview ?? '', ...title.episodeNames, ...title.filePaths.map(getStem)].join(' '),
+    ),
     facets,
   };
 }
@@ -60,7 +69,7 @@ export function hasAllTerms(text, terms) {
 /**
  * Returns the text other than its name by which `title` matches `terms`.
  *
- * @param {SearchableTitle} title
+ * @param {TitleTexts} title
  * @param {string[]} terms
  * @returns {{ field: 'cast'|'director'|'episode'|'overview'|'fileName', text: string }|null}
  */
@@ -71,7 +80,7 @@ export function findMatchingText(title, terms) {
     director: title.directors,
     episode: title.episodeNames,
     overview: [title.overview ?? ''],
-    fileName: title.fileNames,
+    fileName: title.filePaths.map(getStem),
   };
   for (const [field, texts] of Object.entries(textsByField)) {
     const text = texts.find((candidate) => hasAllTerms(candidate, termsOutsideName));

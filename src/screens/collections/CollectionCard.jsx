@@ -7,8 +7,7 @@ import { CardCaption, Icon, PosterFan, Touchable } from '../../components';
 import { formatCount } from '../../domain/format';
 import { useTheme, withAlpha } from '../../theme';
 
-/** The width of a cover over its height. */
-export const COVER_ASPECT_RATIO = 1.45;
+const COVER_ASPECT_RATIO = 1.45;
 
 /** The fanned posters of up to three `covers` on a tinted tile. */
 export function CollectionCover({ covers, width }) {
@@ -24,11 +23,14 @@ export function CollectionCover({ covers, width }) {
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
       >
         {covers.length > 0 ? (
-          <PosterFan
-            uris={covers.map(({ posterUri, frameUri }) => posterUri ?? frameUri)}
-            names={covers.map(({ name }) => name)}
-            width={width * 0.94}
-          />
+          // Two posters fan out to the left only, so they are moved back to the centre.
+          <View style={{ transform: [{ translateX: covers.length === 2 ? width * 0.11 : 0 }] }}>
+            <PosterFan
+              uris={covers.map(({ posterUri, frameUri }) => posterUri ?? frameUri)}
+              names={covers.map(({ name }) => name)}
+              width={width * 0.94}
+            />
+          </View>
         ) : (
           <Icon icon={Layers} size={width * 0.2} color="accentText" strokeWidth={1.5} />
         )}

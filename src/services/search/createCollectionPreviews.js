@@ -3,6 +3,7 @@ import { listCollections, updateCollection } from '../database/repositories/coll
 import { countMatchingTitles, listMatchingTitles } from '../database/repositories/searchRepository';
 
 const COVER_COUNT = 3;
+const COVER_CANDIDATE_COUNT = 12;
 /** A scan emits changes faster than this, so indexing waits for its pauses and its end. */
 const IDLE_DELAY_MS = 500;
 
@@ -14,7 +15,15 @@ export function createCollectionPreviews({ database, searchIndex, changes, clock
   /** Resolves to the `titleCount` and `coverTitleIds` of a collection. */
   async function evaluateCollection({ criteria, sort }) {
     const search = { criteria, nowMs: clock.now() };
-    const covers = await listMatchingTitles(database, search, { sort, offset: 0, limit: COVER_COUNT });
+    const candidates = await listMatchingTitles(database, search, {
+      sort,
+      offset: 0,
+      limit: COVER_CANDIDATE_COUNT,
+    });
+    const covers = [
+      ...candidates.filter(({ poster }) => poster),
+      ...candidates.filter(({ poster }) => !poster),
+    ].slice(0, COVER_COUNT);
     return {
       titleCount: await countMatchingTitles(database, search),
       coverTitleIds: covers.map(({ id }) => id),

@@ -2,7 +2,7 @@ import { foldText } from '../../domain/naming/foldText';
 import { parseCriteria } from '../../domain/search/criteria';
 import { findMatchingText, getFacetKey } from '../../domain/search/searchDocument';
 import { getQueryTerms } from '../../domain/search/searchTerms';
-import { findTitleRowId } from '../database/repositories/searchableTitleRepository';
+import { findTitleTexts } from '../database/repositories/searchableTitleRepository';
 import {
   getYearBounds,
   listFacetBackdrops,
@@ -11,7 +11,6 @@ import {
 import { countMatchingTitles, listMatchingTitles } from '../database/repositories/searchRepository';
 import { listSources } from '../database/repositories/sourceRepository';
 import { assertFiltersAllowed } from './assertFiltersAllowed';
-import { loadSearchableTitles } from './loadSearchableTitles';
 
 export const SEARCH_PAGE_SIZE = 24;
 const MAX_FILTER_VALUES = 40;
@@ -54,7 +53,7 @@ export function createSearchService({ database, searchIndex, titleCards, entitle
 
     /** Resolves to `{ field, text }`: what, other than its name, made a title match `query`; or to null. */
     async explainMatch(titleId, query) {
-      const [title] = await loadSearchableTitles(database, [await findTitleRowId(database, titleId)]);
+      const title = await findTitleTexts(database, titleId);
       return title ? findMatchingText(title, getQueryTerms(query)) : null;
     },
 

@@ -1,6 +1,5 @@
-import { isNamedAfterVideo } from '../../domain/fileTypes';
+import { isNamedAfterVideo, SUBTITLE_DIRECTORY_NAMES } from '../../domain/fileTypes';
 import { groupByKeys } from '../../domain/library/segments';
-import { getStem } from '../../domain/paths';
 import { getSubtitleFileLanguage } from '../../domain/playback/languages';
 import {
   listSearchableFiles,
@@ -8,12 +7,10 @@ import {
   listSubtitleCandidates,
 } from '../database/repositories/searchableTitleRepository';
 
-const SUBTITLE_DIRECTORY_NAMES = ['', 'Subs', 'subs', 'Subtitles', 'subtitles'];
-
 const groupByTitle = (records) => groupByKeys(records, ({ titleId }) => [titleId]);
 
 async function listSubtitleFiles(executor, titleIds) {
-  const candidates = await listSubtitleCandidates(executor, titleIds, SUBTITLE_DIRECTORY_NAMES);
+  const candidates = await listSubtitleCandidates(executor, titleIds, ['', ...SUBTITLE_DIRECTORY_NAMES]);
   return candidates
     .filter(({ isOnlyVideo, name, videoPath }) => isOnlyVideo || isNamedAfterVideo(name, videoPath))
     .map(({ titleId, name }) => ({ titleId, language: getSubtitleFileLanguage(name) }));
@@ -35,8 +32,6 @@ export async function loadSearchableTitles(executor, rowIds) {
     return {
       ...title,
       files,
-      fileNames: files.map(({ path }) => getStem(path)),
-      episodeNames: [...title.episodeNames, ...files.flatMap(({ episodeName }) => episodeName ?? [])],
       subtitles: [
         ...files.flatMap(({ subtitleTracks }) => subtitleTracks),
         ...(subtitleFilesByTitle.get(title.id) ?? []),

@@ -2,7 +2,7 @@ import { JSON_VALUES } from '../defineTable';
 
 /** Returns the `row_id`s of up to `limit` titles whose entries in the search index are out of date. */
 export async function listStaleTitleRowIds(executor, limit) {
-  const rows = await executor.all('SELECT title_row_id AS rowId FROM search_stale_titles LIMIT ?', [limit]);
+  const rows = await executor.all('SELECT title_row_id AS rowId FROM search_stale_titles LIMIT +?', [limit]);
   return rows.map(({ rowId }) => rowId);
 }
 

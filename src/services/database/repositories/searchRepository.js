@@ -4,6 +4,8 @@ import { createFilterConditions, createMatchExpression, createTextCondition } fr
 import { TITLE_CARD_COLUMNS } from './titleListRepository';
 import { titlesTable } from './titleRepository';
 
+// Limits are written `+?`: SQLite compiles a statement a second time once a bare LIMIT parameter is bound.
+
 const ORDERS = {
   added: 'added_at DESC, row_id DESC',
   name: 'sort_name, row_id',
@@ -42,18 +44,15 @@ function createSearchSource({ criteria, nowMs }) {
 function createRankedSelect({ criteria, nowMs }, terms, rowCount) {
   const match = createMatchExpression(terms);
   const filterConditions = createFilterConditions(criteria, nowMs);
-  const sources = [
-    `name: ${match}`,
-    `{name people}: ${match} NOT name: ${match}`,
-    `${match} NOT {name people}: ${match}`,
-  ].map((expression) => createSource([createTextCondition(expression), ...filterConditions]));
+  const sources = [`name: ${match}`, `{name people}: ${match}`, match].map((expression) =>
+    createSource([createTextCondition(expression), ...filterConditions]),
+  );
+  const selects = sources.map(
+    ({ sql }) =>
+      `SELECT * FROM (SELECT row_id FROM ${sql} ORDER BY instr(sort_name, ?) <> 1, ${ORDERS.name} LIMIT +?)`,
+  );
   return {
-    sql: sources
-      .map(
-        ({ sql }) =>
-          `SELECT * FROM (SELECT row_id FROM ${sql} ORDER BY instr(sort_name, ?) <> 1, ${ORDERS.name} LIMIT ?)`,
-      )
-      .join(' UNION ALL '),
+    sql: `SELECT DISTINCT row_id FROM (${selects.join(' UNION ALL ')})`,
     parameters: sources.flatMap(({ parameters }) => [...parameters, getSortName(criteria.query), rowCount]),
   };
 }
@@ -75,7 +74,7 @@ export async function listMatchingTitles(executor, search, { sort, offset, limit
     !sort && terms.length > 0
       ? createRankedSelect(search, terms, offset + limit)
       : createSortedSelect(search, sort ?? 'name');
-  const rows = await executor.all(`${sql} LIMIT ? OFFSET ?`, [...parameters, limit, offset]);
+  const rows = await executor.all(`${sql} LIMIT +? OFFSET ?`, [...parameters, limit, offset]);
   return listTitleCardsBy(
     executor,
     'row_id',
