@@ -56,7 +56,3 @@ export function listLookups(executor, { origin, afterId, limit }) {
     [origin, afterId, limit],
   );
 }
-
-export function deleteLookup(executor, lookupId) {
-  return executor.run('DELETE FROM metadata_lookups WHERE id = ?', [lookupId]);
-}
