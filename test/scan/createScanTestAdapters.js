@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import fs from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createDeviceDirectoryProvider } from '../../src/services/scan/createDeviceDirectoryProvider';
 
@@ -13,7 +13,8 @@ const IMAGE_SIGNATURES = ['\xff\xd8\xff', '\x89PNG', 'RIFF'];
  * @returns {import('../../src/services/scan/scanAdapters').DeviceDirectories & { pickedDirectory: ?string }}
  */
 export function createNodeDeviceDirectories({ sharedDirectory = null } = {}) {
-  const resolvePath = (rootUri, path) => join(rootUri ? fileURLToPath(rootUri) : sharedDirectory, path);
+  const getUri = (rootUri, path) =>
+    `${rootUri ?? pathToFileURL(sharedDirectory)}/${path.split('/').map(encodeURIComponent).join('/')}`;
 
   async function pickDirectory() {
     const { pickedDirectory } = deviceDirectories;
@@ -24,10 +25,10 @@ export function createNodeDeviceDirectories({ sharedDirectory = null } = {}) {
     pickedDirectory: null,
     sharedDirectoryName: sharedDirectory && 'Kinora folder in Files',
     pickDirectory: sharedDirectory ? null : pickDirectory,
-    getUri: (rootUri, path) => pathToFileURL(resolvePath(rootUri, path)).href,
+    getUri,
 
     async listEntries(rootUri, path) {
-      const directory = resolvePath(rootUri, path);
+      const directory = fileURLToPath(getUri(rootUri, path));
       const names = await fs
         .readdir(directory)
         .catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));

@@ -126,6 +126,12 @@ describe('header fields', () => {
     expect((await probeMedia(file)).durationSec).toBe(2);
   });
 
+  it('gives no duration for an AVI file whose frame count is a placeholder', async () => {
+    const bytes = readMediaFixture('clip.avi');
+    bytes.writeUInt32LE(2 ** 30, bytes.indexOf('vids') + 32);
+    expect((await probeMedia(createFile(bytes))).durationSec).toBeNull();
+  });
+
   it('ignores data that a camera appended after the last box', async () => {
     const file = createFile(readMediaFixture('clip.mov'), Buffer.from('vendor trailer, not a box'));
     expect((await probeMedia(file)).durationSec).toBe(2);

@@ -2,12 +2,8 @@ import pLimit from 'p-limit';
 import { findMatch } from '../../domain/library/matching';
 import { listStoredArtwork } from '../../domain/library/metadataLayers';
 import { createSingleFlight, runInBackground } from '../backgroundTasks';
-import {
-  deleteLookup,
-  listLookups,
-  loadMetadataLayers,
-  queueProviderLookupsOfAllTitles,
-} from '../database/repositories/metadataRepository';
+import { listLookups, queueProviderLookupsOfAllTitles } from '../database/repositories/metadataRepository';
+import { deleteLookups, listDescribedTitleIds } from '../database/repositories/lookupRepository';
 import { findTitleHeader, listTitleHeaders } from '../database/repositories/titleRepository';
 import { createYielder } from '../scan/createYielder';
 
@@ -56,22 +52,25 @@ export function createLookupService({
   }
 
   async function storeResults(transaction, origin, results) {
+    await deleteLookups(
+      transaction,
+      results.map(({ lookup }) => lookup.id),
+    );
+    const describedTitleIds = await listDescribedTitleIds(
+      transaction,
+      results.map(({ lookup }) => lookup.titleId),
+    );
     const writes = [];
-    for (const { lookup, metadata } of results) {
-      await deleteLookup(transaction, lookup.id);
+    for (const {
+      lookup: { titleId },
+      metadata,
+    } of results) {
+      if (origin === 'local' && !metadata && !describedTitleIds.includes(titleId)) continue;
       // The title may have been deleted or merged during the lookup.
-      if (!(await findTitleHeader(transaction, lookup.titleId))) {
-        writes.push({ titleId: lookup.titleId, unusedPaths: listStoredArtwork({ [origin]: metadata }) });
-        continue;
-      }
-      const isEmpty =
-        origin === 'local' &&
-        !metadata &&
-        Object.keys(await loadMetadataLayers(transaction, lookup.titleId)).length === 0;
-      if (!isEmpty)
-        writes.push(
-          await metadataWriter.writeLayer(transaction, { titleId: lookup.titleId, origin, metadata }),
-        );
+      const write = (await findTitleHeader(transaction, titleId))
+        ? await metadataWriter.writeLayer(transaction, { titleId, origin, metadata })
+        : { titleId, unusedPaths: listStoredArtwork({ [origin]: metadata }) };
+      writes.push(write);
     }
     return writes;
   }

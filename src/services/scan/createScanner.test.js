@@ -96,9 +96,12 @@ describe('a first scan', () => {
     const { scan, hooks } = await createTestSource(createMovies(30));
     let activeCount = 0;
     let maxActiveCount = 0;
+    let releaseReads;
+    const readsReleased = new Promise((resolve) => (releaseReads = resolve));
     hooks.beforeRead = async () => {
       maxActiveCount = Math.max(maxActiveCount, ++activeCount);
-      await new Promise(setImmediate);
+      if (activeCount === 8) setImmediate(releaseReads);
+      await readsReleased;
       activeCount -= 1;
     };
     await scan();

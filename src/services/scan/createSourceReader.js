@@ -1,4 +1,5 @@
 import { inspectFile } from '../media/inspectFile';
+import { listAllEntries } from '../sources/listAllEntries';
 
 /** Failures of one file or directory that say nothing about the rest of the source. */
 const ENTRY_ERROR_CODES = [
@@ -17,17 +18,7 @@ const ENTRY_ERROR_CODES = [
  */
 export function createSourceReader({ source, provider, connection }, { crypto, signal }) {
   return {
-    /** Resolves to the entries of all pages. */
-    async listEntries(path) {
-      const pages = [];
-      let cursor = null;
-      do {
-        const page = await provider.listDirectory(connection, path, { cursor, signal });
-        pages.push(page.entries);
-        cursor = page.nextCursor;
-      } while (cursor);
-      return pages.flat();
-    },
+    listEntries: (path) => listAllEntries(provider, connection, path, { signal }),
 
     /** Resolves to `{ fileId, media }`. */
     inspectVideo({ path, sizeBytes }) {

@@ -44,7 +44,8 @@ async function readStream(reader, streamList) {
   const header = await readPayload(requireChunk(chunks, 'strh'));
   const readFormat = () => readPayload(requireChunk(chunks, 'strf'));
   const [scale, rate, length] = [20, 24, 32].map((offset) => readUintLittleEndian(header, offset, 4));
-  const stream = { language: 'und', durationSec: (length * scale) / rate };
+  // A muxer that writes to a pipe leaves a placeholder, with more samples than the file has bytes.
+  const stream = { language: 'und', durationSec: length > reader.sizeBytes ? null : (length * scale) / rate };
 
   switch (readFourCc(header, 0)) {
     case 'vids':
