@@ -110,3 +110,13 @@ progress::-moz-progress-bar {
   border-radius: 999px;
   background: var(--accent-text);
 }
+
+@media (max-width: 30rem) {
+  .row {
+    gap: 0.5rem 0.625rem;
+    padding: 0.75rem 0.375rem 0.75rem 0.75rem;
+  }
+  .row-detail {
+    font-size: 0.8125rem;
+  }
+}

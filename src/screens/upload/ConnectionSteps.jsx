@@ -4,10 +4,12 @@ import { Share, View } from 'react-native';
 import { Banner, IconButton, Text } from '../../components';
 import { QrCode } from '../../components/QrCode';
 import { useAction } from '../../hooks/useAction';
+import { useLayout } from '../../hooks/useLayout';
 import { FONTS } from '../../theme';
 
 const SCHEME = 'http://';
 const QR_CODE_SIZE = 152;
+const NARROW_WIDTH = 360;
 
 function Step({ number, instruction, children }) {
   return (
@@ -28,6 +30,7 @@ function Step({ number, instruction, children }) {
 }
 
 function Address({ address, signInUrl }) {
+  const variant = useLayout().width < NARROW_WIDTH ? 'label' : 'heading';
   const share = useAction(() => Share.share({ message: signInUrl }), {
     errorMessage: 'Couldn’t share the address.',
   });
@@ -35,13 +38,13 @@ function Address({ address, signInUrl }) {
     <View className="min-h-[52px] flex-row items-center rounded-artwork border border-border bg-background pl-3.5 pr-1">
       <Text
         selectable
-        variant="heading"
+        variant={variant}
         color="muted"
-        className="flex-1 py-2"
+        className="min-w-0 flex-1 py-2"
         style={{ fontFamily: FONTS.regular }}
       >
         {SCHEME}
-        <Text variant="heading">{address.slice(SCHEME.length)}</Text>
+        <Text variant={variant}>{address.slice(SCHEME.length)}</Text>
       </Text>
       <IconButton
         icon={ShareIcon}
