@@ -9,8 +9,12 @@ import { createFetchDownloader } from './createFetchDownloader';
 import { listFakeClouds } from './fakeClouds';
 
 const POLL_INTERVAL_MS = 100;
+/** Longer than the interval at which a scan stores what it has read. */
+const SLOW_READ_MS = 600;
 /** A held scan stops at these files, so that it shows both progress and new titles. */
 const HELD_FILE_PATTERN = /S02E0[34]\.mp4$/;
+
+const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 function addConsentScreen(controls) {
   const store = createStore(() => ({ request: null }));
@@ -43,10 +47,7 @@ function createBrowserAdapters({ crypto, fileSystem, sourceProviders }, controls
   controls.addSwitch({ id: 'notificationsDenied', label: 'Notifications are denied' });
   controls.expose('notifications', shownNotifications);
   return {
-    sourceProviders: [
-      ...sourceProviders,
-      createWebDavProvider({ fetch: (...request) => fetch(...request), crypto }),
-    ],
+    sourceProviders: [...sourceProviders, createWebDavProvider({ fetch, crypto })],
     downloader: createFetchDownloader({ fileSystem }),
     notifications: {
       requestPermission: async () => !controls.isOn('notificationsDenied'),
@@ -62,9 +63,12 @@ export function createSourcesDevAdapters({ adapters, controls, isBrowser }) {
   const requestConsent = addConsentScreen(controls);
 
   async function waitWhileOn(switchId, signal) {
-    while (controls.isOn(switchId) && !signal?.aborted) {
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    }
+    while (controls.isOn(switchId) && !signal?.aborted) await sleep(POLL_INTERVAL_MS);
+  }
+
+  async function waitBeforeRead(path, signal) {
+    if (controls.isOn('holdScans')) await sleep(SLOW_READ_MS);
+    if (HELD_FILE_PATTERN.test(path)) await waitWhileOn('holdScans', signal);
   }
 
   const providers = clouds.map((cloud) =>
@@ -73,7 +77,7 @@ export function createSourcesDevAdapters({ adapters, controls, isBrowser }) {
       requestConsent,
       isUnreachable: () => controls.isOn('cloudUnreachable') || controls.isOn('offline'),
       isEmpty: () => controls.isOn('cloudEmpty'),
-      waitBeforeRead: (path, signal) => HELD_FILE_PATTERN.test(path) && waitWhileOn('holdScans', signal),
+      waitBeforeRead,
     }),
   );
   addCloudControls(controls, providers);

@@ -45,7 +45,7 @@ export function listFakeClouds() {
         'Movies/Dust Kings (1972).mp4': createVideo('dust-kings'),
         'Movies/Dust Kings (1972)-sample.mp4': createVideo('dust-kings', 'sample'),
         'Movies/Ember & Ash (2020).mp4': createVideo('ember-and-ash'),
-        'Movies/Harvest Moon (1994).mkv': createText('This file is damaged.'),
+        'Movies/Harvest Moon (1994).mkv': createText('This is not a video.'),
         ...createSeries('Series', 'Copper Street', 'copper-street'),
       },
     },

@@ -1,4 +1,5 @@
 import { hasRouteToSource } from './availability';
+import { isLocalHost } from './serverAddress';
 
 /** The choices for "keep the next N unseen episodes"; 0 is off. */
 export const KEEP_COUNTS = [0, 1, 3, 5, 10];
@@ -18,6 +19,11 @@ export function getWaitReason(source, networkState, { downloadOnWifiOnly }) {
   if (!hasRouteToSource(source, networkState)) return 'needsConnection';
   if (source.status === 'authExpired') return 'needsReconnect';
   return downloadOnWifiOnly && !networkState.isWifi ? 'needsWifi' : null;
+}
+
+/** The system would go on over mobile data while the app is suspended, unless `url` exists only on the local network. */
+export function canTransferUnattended(url, { downloadOnWifiOnly }) {
+  return !downloadOnWifiOnly || isLocalHost(new URL(url).hostname);
 }
 
 /**

@@ -1,7 +1,17 @@
-import { selectViewingFiles } from './downloadRules';
+import { canTransferUnattended, selectViewingFiles } from './downloadRules';
 
 const createFile = (id, partNumber = null) => ({ id, partNumber });
 const selectIds = (detail) => selectViewingFiles(detail).map(({ id }) => id);
+
+describe('canTransferUnattended', () => {
+  it.each([
+    ['http://nas.local/a.mkv', true, true],
+    ['https://cloud.example.com/a.mkv', true, false],
+    ['https://cloud.example.com/a.mkv', false, true],
+  ])('for %s with downloadOnWifiOnly=%s returns %s', (url, downloadOnWifiOnly, expected) => {
+    expect(canTransferUnattended(url, { downloadOnWifiOnly })).toBe(expected);
+  });
+});
 
 describe('selectViewingFiles', () => {
   it('selects only the version of a movie that plays', () => {

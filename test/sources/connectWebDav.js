@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { createWebDavProvider } from '../../src/services/sources/webdav/createWebDavProvider';
 
-/** Creates the WebDAV provider on Node's fetch, or on `options.fetch`. */
-export function createNodeWebDavProvider(options = {}) {
-  return createWebDavProvider({ fetch, crypto: { getRandomBytes: randomBytes }, ...options });
+/** Creates the WebDAV provider by default on Node's fetch. */
+export function createNodeWebDavProvider({ fetch = globalThis.fetch } = {}) {
+  return createWebDavProvider({ fetch, crypto: { getRandomBytes: randomBytes } });
 }
 
 /** Signs in to a test server, and resolves to the provider and its connection. */

@@ -1,5 +1,5 @@
 import { createFetchDownloader } from '../../dev/sources/createFetchDownloader';
-import { createWebDavProvider } from '../../src/services/sources/webdav/createWebDavProvider';
+import { createNodeWebDavProvider } from './connectWebDav';
 
 /** `shown` collects the notifications; `isGranted` is the answer to the permission prompt. */
 function createNotifications() {
@@ -23,12 +23,9 @@ function createBackgroundScheduler() {
 }
 
 /** The real WebDAV provider on Node's fetch, and recording stand-ins for the system's services. */
-export function createSourcesTestAdapters({ crypto, fileSystem, sourceProviders }) {
+export function createSourcesTestAdapters({ fileSystem, sourceProviders }) {
   return {
-    sourceProviders: [
-      ...sourceProviders,
-      createWebDavProvider({ fetch: (...request) => fetch(...request), crypto }),
-    ],
+    sourceProviders: [...sourceProviders, createNodeWebDavProvider()],
     downloader: createFetchDownloader({ fileSystem }),
     notifications: createNotifications(),
     backgroundScheduler: createBackgroundScheduler(),

@@ -44,6 +44,7 @@ function QueueRow({ download, onCancel }) {
         label={`${verb} ${name}`}
         variant="plain"
         color="accentText"
+        isFilled={download.state !== 'failed'}
         onPress={() => toggle.run()}
       />
       <IconButton icon={X} label={`Cancel ${name}`} variant="plain" onPress={() => onCancel([download])} />

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Lock from 'lucide-react-native/icons/lock';
+
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge, Banner, Icon, ListGroup, ListRow, ListSkeleton, Screen, Text } from '../../components';
+import { Banner, Icon, ListGroup, ListRow, ListSkeleton, Screen, Text } from '../../components';
 import { canAddSource } from '../../domain/sourceLimits';
 import { useServices } from '../../hooks/useServices';
 import { useSources } from '../../hooks/useSources';
@@ -15,21 +15,20 @@ import { getSourceIcon } from './getSourceIcon';
 import { describeConnectionError } from './sourceWording';
 
 const SUBTITLES = {
-  server: 'A NAS, Nextcloud, or any cloud behind rclone',
-  device: 'Play its videos without copying them',
+  server: 'NAS, Nextcloud or rclone',
+  device: 'Play in place, with no copy',
 };
 
 function ProviderRow({ provider, isLocked, isPending, onPress }) {
   const { colors } = useTheme();
-  const lockBadge = isLocked ? <Badge label="Pro" icon={Lock} /> : null;
+
   return (
     <ListRow
       {...getSourceIcon(provider)}
       title={provider.displayName}
       subtitle={SUBTITLES[provider.category]}
-      trailing={
-        isPending ? <ActivityIndicator aria-label="Connecting" color={colors.accentText} /> : lockBadge
-      }
+      value={isLocked ? 'Needs Pro' : null}
+      trailing={isPending ? <ActivityIndicator aria-label="Connecting" color={colors.accentText} /> : null}
       onPress={onPress}
     />
   );
@@ -100,7 +99,7 @@ export function AddSourceScreen() {
       <View className="flex-row items-center justify-center gap-2 px-2">
         <Icon icon={ShieldCheck} size={16} color="muted" />
         <Text variant="caption" color="muted" className="shrink">
-          Kinora only reads. It never changes or deletes your files.
+          Kinora never changes or deletes your files
         </Text>
       </View>
     </Screen>

@@ -10,8 +10,8 @@ export function NoSourcesCard() {
     <Card>
       <EmptyState
         icon={Server}
-        title="Play from where it lives"
-        message="Connect your NAS or cloud storage, and its videos join your library without filling this device."
+        title="Bring your collection"
+        message="Stream from your NAS or cloud storage without filling this device."
         actionLabel="Connect storage"
         onAction={() => navigation.navigate('AddSource')}
       />

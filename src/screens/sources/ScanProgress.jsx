@@ -11,7 +11,7 @@ const POSTER_WIDTH = 36;
 export function ScanProgress({ label, progress }) {
   const { sources } = useServices();
   const { foundFileCount, doneFileCount, newTitleIds } = progress;
-  const titleIds = newTitleIds.slice(useLayout().width < 360 ? -3 : -4);
+  const titleIds = newTitleIds.slice(0, useLayout().width < 360 ? 3 : 4);
   const { data: titles = [] } = useQuery({
     queryKey: ['library', 'cards', titleIds],
     queryFn: () => sources.listTitleCards(titleIds),
@@ -31,7 +31,7 @@ export function ScanProgress({ label, progress }) {
               Just found
             </Text>
             <Text variant="label" numberOfLines={2}>
-              {titles.at(-1).name}
+              {titles[0].name}
             </Text>
           </View>
         </View>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 
 import { EmptyState, ErrorState, ListGroup, ListRow, ListSkeleton, Screen, Text } from '../../components';
@@ -18,6 +19,8 @@ function ReasonGroup({ title, advice, files }) {
       {files.slice(0, shownCount).map(({ path }) => (
         <ListRow
           key={path}
+          icon={FileX}
+          tint="muted"
           title={getFileName(path)}
           subtitle={getDirectoryPath(path).replaceAll('/', ' › ')}
         />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, PillToggles, Text } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
 
 const GUIDES = [
   {
@@ -53,33 +54,40 @@ const OPTIONS = GUIDES.map(({ label }, index) => ({ value: index, label }));
 /** Says how to turn WebDAV on in common systems. */
 export function ServerHelp() {
   const [guideIndex, setGuideIndex] = useState(0);
+  const { pageInset } = useLayout();
   const { steps, example } = GUIDES[guideIndex];
   return (
     <View className="gap-2">
       <Text role="heading" aria-level={2} variant="overline" color="muted" className="px-1">
         How to turn on WebDAV
       </Text>
-      <Card className="py-2">
-        <PillToggles label="Kind of server" options={OPTIONS} value={guideIndex} onChange={setGuideIndex} />
-        <View className="gap-3 px-4 pb-2 pt-2">
-          {steps.map((step, index) => (
-            <View key={step} accessible className="flex-row gap-3">
-              <View className="h-6 w-6 items-center justify-center rounded-full bg-accent-text/15">
-                <Text variant="caption" color="accentText" allowFontScaling={false}>
-                  {index + 1}
-                </Text>
-              </View>
-              <Text variant="secondary" className="flex-1 pt-0.5">
-                {step}
+      <View style={{ marginHorizontal: -pageInset }}>
+        <PillToggles
+          label="Kind of server"
+          options={OPTIONS}
+          value={guideIndex}
+          onChange={setGuideIndex}
+          inset={pageInset}
+        />
+      </View>
+      <Card className="gap-3 p-4">
+        {steps.map((step, index) => (
+          <View key={step} accessible className="flex-row gap-3">
+            <View className="h-6 w-6 items-center justify-center rounded-full bg-accent-text/15">
+              <Text variant="caption" color="accentText" allowFontScaling={false}>
+                {index + 1}
               </Text>
             </View>
-          ))}
-          <View accessible className="rounded-artwork bg-raised px-3 py-2">
-            <Text variant="caption" color="muted">
-              The address looks like
+            <Text variant="secondary" className="flex-1 pt-0.5">
+              {step}
             </Text>
-            <Text variant="label">{example}</Text>
           </View>
+        ))}
+        <View accessible className="rounded-artwork bg-raised px-3 py-2">
+          <Text variant="caption" color="muted">
+            The address looks like
+          </Text>
+          <Text variant="label">{example}</Text>
         </View>
       </Card>
     </View>

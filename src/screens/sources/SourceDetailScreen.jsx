@@ -32,7 +32,7 @@ function StatusBanner({ source }) {
   if (source.status === 'unreachable' && source.report?.outcome === 'failed') {
     const { errorCode, errorReason } = source.report;
     const message = describeConnectionError({ code: errorCode, details: { reason: errorReason } });
-    return <Banner title="Nothing was removed" message={message} />;
+    return <Banner title="Couldn’t scan. Nothing was removed." message={message} />;
   }
   return <EmptyRootBanner source={source} />;
 }

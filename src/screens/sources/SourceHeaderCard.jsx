@@ -6,11 +6,11 @@ import { Button, Card, IconTile, PosterFan, Text } from '../../components';
 import { formatBytes } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useScanProgress } from '../../hooks/useSources';
 import { useToast } from '../../hooks/useToast';
 import { getSourceIcon } from './getSourceIcon';
 import { ScanProgress } from './ScanProgress';
-import { describeScanProgress, describeScanResult, describeSourceStatus } from './sourceWording';
+import { describeScanResult } from './sourceWording';
+import { useSourceStatus } from './useSourceStatus';
 
 function Figure({ value, label }) {
   return (
@@ -38,11 +38,9 @@ function SourceIllustration({ source }) {
 /** The name, figures and scan control of a source. */
 export function SourceHeaderCard({ source }) {
   const showToast = useToast();
-  const { scanner, clock } = useServices();
-  const progress = useScanProgress(source.id);
-  const status = progress
-    ? { text: describeScanProgress(progress) }
-    : describeSourceStatus(source, clock.now());
+  const { scanner } = useServices();
+  const { progress, ...status } = useSourceStatus(source);
+
   const stopScan = useAction(() => scanner.cancelScan(source.id));
   const startScan = useAction(() => scanner.scanSource(source.id), {
     errorMessage: 'Couldn’t scan. Try again.',

@@ -4,20 +4,16 @@ import { View } from 'react-native';
 import { Button, ListRow } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useScanProgress } from '../../hooks/useSources';
 import { getSourceIcon } from './getSourceIcon';
 import { ScanProgress } from './ScanProgress';
-import { describeScanProgress, describeSourceStatus } from './sourceWording';
+import { useSourceStatus } from './useSourceStatus';
 
 /** One source with its status, or with its progress while it is being scanned. */
 export function SourceRow({ source }) {
   const navigation = useNavigation();
-  const { scanner, clock } = useServices();
-  const progress = useScanProgress(source.id);
+  const { scanner } = useServices();
+  const { progress, ...status } = useSourceStatus(source);
   const stopScan = useAction(() => scanner.cancelScan(source.id));
-  const status = progress
-    ? { text: describeScanProgress(progress) }
-    : describeSourceStatus(source, clock.now());
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../domain/AppError';
-import { getWaitReason } from '../../domain/downloadRules';
+import { canTransferUnattended, getWaitReason } from '../../domain/downloadRules';
 import { createSingleFlight } from '../backgroundTasks';
 import {
   deleteSourcelessDownloads,
@@ -21,12 +21,13 @@ const IDLE_STATE = { activeFileId: null, receivedBytes: 0 };
  */
 
 /** Works through the queued downloads, one at a time. `store` holds the one in transfer and its progress. */
-export function createDownloadQueue(context, { isForeground, onFinished }) {
-  const { database, fileSystem, sourceAccess, connectivity, settings, changes } = context;
+export function createDownloadQueue(context, { onFinished }) {
+  const { database, fileSystem, sourceAccess, connectivity, settings, platformName, changes } = context;
   const worker = createDownloadWorker(context);
   const store = createStore(() => IDLE_STATE);
   let activeRun = null;
   let isStopped = false;
+  let isForeground = false;
 
   /** @returns {Promise<QueueEntry[]>} */
   async function listEntries() {
@@ -45,14 +46,23 @@ export function createDownloadQueue(context, { isForeground, onFinished }) {
 
   const isRunnable = ({ state, sourceId }) => state === 'queued' && sourceId !== undefined;
 
+  /** iOS suspends an app in the background, and finishes only the request that was already handed to it. */
+  const isSuspending = () => platformName === 'ios' && !isForeground;
+
+  function shouldRequestRest(url) {
+    activeRun.hasRequestedRest = isSuspending() && canTransferUnattended(url, settings.store.getState());
+    return activeRun.hasRequestedRest;
+  }
+
   /** Resolves to whether the download finished. One that was aborted, or needs a sign-in, stays in the queue. */
   async function runDownload(entry, signal) {
     const onProgress = (receivedBytes) => signal.aborted || store.setState({ receivedBytes });
     try {
-      await worker.downloadFile(entry, entry.sourceId, { isForeground, onProgress, signal });
+      await worker.downloadFile(entry, entry.sourceId, { shouldRequestRest, onProgress, signal });
       return true;
     } catch (error) {
       if (signal.aborted) return false;
+      if (!(error instanceof AppError)) console.error(error);
       const errorCode = error instanceof AppError ? error.code : 'writeFailed';
       if (errorCode === 'authExpired') await sourceAccess.setStatus(entry.sourceId, 'authExpired');
       else await updateDownload(database, entry.id, { state: 'failed', errorCode });
@@ -115,6 +125,12 @@ export function createDownloadQueue(context, { isForeground, onFinished }) {
     async processQueue() {
       await reconcileQueue();
       await runQueue();
+    },
+
+    /** Before a suspension, restarts the running transfer as one request for the rest of its file. */
+    setForeground(isNowForeground) {
+      isForeground = isNowForeground;
+      if (isSuspending() && !activeRun?.hasRequestedRest) activeRun?.controller.abort();
     },
 
     load() {

@@ -25,12 +25,11 @@ const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 /** Offline copies of the files of cloud sources and servers. Its lists change under the topic `downloads`. */
 export function createDownloadService(context) {
   const { database, fileSystem, catalog, titleCards, connectivity, settings, appState, changes } = context;
-  let isForeground = false;
+
   let unsubscribers = [];
 
   const notifier = createDownloadNotifier(context);
   const queue = createDownloadQueue(context, {
-    isForeground: () => isForeground,
     onFinished: notifier.notifyFinished,
   });
   const requestProcessing = () => runInBackground(queue.processQueue());
@@ -80,8 +79,8 @@ export function createDownloadService(context) {
     if (topic === 'sources') requestProcessing();
   }
 
-  function handleAppState(isNowForeground) {
-    isForeground = isNowForeground;
+  function handleAppState(isForeground) {
+    queue.setForeground(isForeground);
     if (isForeground) runInBackground(refreshQueue());
   }
 

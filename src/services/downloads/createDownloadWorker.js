@@ -64,7 +64,7 @@ export function createDownloadWorker(context) {
    *
    * @param {import('../database/repositories/downloadRepository').DownloadRecord} download
    * @param {string} sourceId
-   * @param {{ isForeground: () => boolean, onProgress: (receivedBytes: number) => void, signal: AbortSignal }} options
+   * @param {object} options `shouldRequestRest`, `onProgress` and `signal`, as `transferFile` takes them.
    */
   async function downloadFile(download, sourceId, options) {
     const { fileId } = download;

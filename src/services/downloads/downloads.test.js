@@ -212,7 +212,7 @@ describe('the queue', () => {
   });
 });
 
-describe('a download that a relaunch interrupts after 32 MiB', () => {
+describe('a download of more than 32 MiB', () => {
   const content = Buffer.concat([createVideoBytes(), randomBytes(33 * MIB)]);
 
   async function interruptDownload() {
@@ -233,7 +233,22 @@ describe('a download that a relaunch interrupts after 32 MiB', () => {
     server.modifiedAt += 60_000;
   }
 
-  it('continues from its offset, with If-Range', async () => {
+  it('becomes one request when iOS is about to suspend the app', async () => {
+    const { services, server, fileId } = await createDevice({ [MOVIE]: content });
+    services.downloads.start();
+    const firstSegment = holdNextTransfer(server);
+    await services.downloads.queueFiles([fileId]);
+    await firstSegment;
+    server.requests.length = 0;
+
+    services.adapters.appState.setForeground(false);
+    await services.downloads.processQueue();
+
+    expect(server.requests.filter(isTransfer).map(({ headers }) => headers.range)).toEqual([undefined]);
+    expect((await getDownload(services)).state).toBe('done');
+  });
+
+  it('continues from its offset after a relaunch, with If-Range', async () => {
     const { services, server, fileId } = await interruptDownload();
 
     await services.downloads.processQueue();
@@ -249,7 +264,7 @@ describe('a download that a relaunch interrupts after 32 MiB', () => {
     expect((await readCopy(services, fileId)).equals(content)).toBe(true);
   });
 
-  it('takes the whole new file when the original changed in between', async () => {
+  it('takes the whole new file when the original changed before the relaunch', async () => {
     const { services, server, fileId } = await interruptDownload();
     changeMiddleByte(server);
 

@@ -3,9 +3,7 @@ import { RESERVED_BYTES } from '../import/createImportStore';
 
 const MIB = 1024 * 1024;
 /** The most that a pause or a killed app loses. It fits into RESERVED_BYTES while it is stored twice. */
-const FOREGROUND_SEGMENT_BYTES = 32 * MIB;
-/** iOS wakes a suspended app once per segment, and delays each further request that it starts. */
-const BACKGROUND_SEGMENT_BYTES = 512 * MIB;
+const SEGMENT_BYTES = 32 * MIB;
 const COPY_BLOCK_BYTES = 4 * MIB;
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -23,6 +21,8 @@ async function appendFile(fileSystem, fromPath, toPath) {
   try {
     for (let offset = 0; offset < reader.sizeBytes; offset += COPY_BLOCK_BYTES) {
       await appender.append(await reader.readBytes(offset, COPY_BLOCK_BYTES));
+      // Only a long copy yields to the UI, because Android stops timers in the background.
+      if (offset > SEGMENT_BYTES) await new Promise((resolve) => setTimeout(resolve, 0));
     }
   } finally {
     await appender.close();
@@ -41,19 +41,29 @@ async function appendFile(fileSystem, fromPath, toPath) {
  * @param {number} transfer.sizeBytes
  * @param {number | null} transfer.modifiedAt The validator for If-Range. Without one, the file is fetched whole.
  * @param {() => Promise<import('../sources/SourceProvider').StreamUrl>} transfer.getStream
- * @param {() => boolean} transfer.isForeground
+ * @param {(url: string) => boolean} transfer.shouldRequestRest Asked before each request. If true, that request
+ *   covers as much of the rest as can be stored twice.
  * @param {(receivedBytes: number) => void} transfer.onProgress
  * @param {AbortSignal} transfer.signal
  */
 export async function transferFile({ fileSystem, downloader }, transfer) {
-  const { partialPath, segmentPath, sizeBytes, modifiedAt, getStream, isForeground, onProgress, signal } =
-    transfer;
+  const {
+    partialPath,
+    segmentPath,
+    sizeBytes,
+    modifiedAt,
+    getStream,
+    shouldRequestRest,
+    onProgress,
+    signal,
+  } = transfer;
 
-  async function chooseSegmentLength(offset) {
-    const spareBytes = await getSpareBytes(fileSystem, sizeBytes - offset);
-    if (!modifiedAt) return sizeBytes;
-    const preferredLength = isForeground() ? 0 : Math.min(spareBytes, BACKGROUND_SEGMENT_BYTES);
-    return Math.min(Math.max(preferredLength, FOREGROUND_SEGMENT_BYTES), sizeBytes - offset);
+  async function chooseSegmentLength(offset, url) {
+    const remainingBytes = sizeBytes - offset;
+    const spareBytes = await getSpareBytes(fileSystem, remainingBytes);
+    if (!shouldRequestRest(url) && modifiedAt) return Math.min(SEGMENT_BYTES, remainingBytes);
+    // The first segment is moved into place, so it needs no spare space.
+    return offset === 0 ? sizeBytes : Math.min(Math.max(spareBytes, SEGMENT_BYTES), remainingBytes);
   }
 
   function getRangeHeaders(offset, length) {
@@ -64,8 +74,10 @@ export async function transferFile({ fileSystem, downloader }, transfer) {
     };
   }
 
-  async function fetchSegment(offset, length, attemptCount = 1) {
+  /** Resolves to the length that was requested. */
+  async function fetchSegment(offset, attemptCount = 1) {
     const { url, headers } = await getStream();
+    const length = await chooseSegmentLength(offset, url);
     try {
       await downloader.downloadFile({
         url,
@@ -74,9 +86,9 @@ export async function transferFile({ fileSystem, downloader }, transfer) {
         onProgress: (receivedBytes) => onProgress(Math.min(offset + receivedBytes, sizeBytes)),
         signal,
       });
+      return length;
     } catch (cause) {
-      if (!signal.aborted && attemptCount < MAX_ATTEMPT_COUNT)
-        return fetchSegment(offset, length, attemptCount + 1);
+      if (!signal.aborted && attemptCount < MAX_ATTEMPT_COUNT) return fetchSegment(offset, attemptCount + 1);
       throw new AppError('unreachable', `The transfer broke off: offset=${offset}, length=${length}`, {
         cause,
       });
@@ -99,10 +111,8 @@ export async function transferFile({ fileSystem, downloader }, transfer) {
   let offset = (await fileSystem.getSize(partialPath)) ?? 0;
   while (offset < sizeBytes) {
     onProgress(offset);
-    const length = await chooseSegmentLength(offset);
     try {
-      await fetchSegment(offset, length);
-      await storeSegment(offset, length);
+      await storeSegment(offset, await fetchSegment(offset));
     } finally {
       await fileSystem.remove(segmentPath);
     }

@@ -32,11 +32,11 @@ export async function listNewestPosters(executor, sourceId, limit) {
   return rows.map(({ poster }) => poster);
 }
 
-/** Returns the visible ones among the titles, the oldest first, with the columns of a card. */
+/** Returns the visible ones among the titles, the newest first, with the columns of a card. */
 export function listVisibleTitles(executor, titleIds) {
   return titlesTable.selectAll(
     executor,
-    `SELECT ${TITLE_CARD_COLUMNS} FROM titles WHERE is_visible = 1 AND id IN ${JSON_VALUES} ORDER BY row_id`,
+    `SELECT ${TITLE_CARD_COLUMNS} FROM titles WHERE is_visible = 1 AND id IN ${JSON_VALUES} ORDER BY row_id DESC`,
     [JSON.stringify(titleIds)],
   );
 }

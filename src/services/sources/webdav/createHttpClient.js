@@ -108,14 +108,13 @@ export function createHttpClient({ fetch, crypto }) {
   async function sendRequest(connection, { url, signal, ...options }, readResponse) {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    if (signal?.aborted) abortRequest();
-    signal?.addEventListener('abort', abortRequest);
+
     let timer = setTimeout(abortRequest, RESPONSE_TIMEOUT_MS);
 
     try {
       const result = await fetchFollowingRedirects(connection, url, {
         ...options,
-        signal: controller.signal,
+        signal: AbortSignal.any([controller.signal, signal].filter(Boolean)),
       });
       clearTimeout(timer);
       timer = setTimeout(abortRequest, BODY_TIMEOUT_MS);
@@ -127,7 +126,7 @@ export function createHttpClient({ fetch, crypto }) {
       throw convertNetworkError(error, url);
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abortRequest);
+
       abortRequest();
     }
   }
