@@ -1,3 +1,4 @@
+import { createAccountDevAdapters } from './account/createAccountDevAdapters';
 import { createNearbyDevAdapters } from './nearby/createNearbyDevAdapters';
 import { createPlaybackDevAdapters } from './playback/createPlaybackDevAdapters';
 import { createScanDevAdapters } from './scan/createScanDevAdapters';
@@ -9,6 +10,7 @@ import { createUploadDevAdapters } from './upload/createUploadDevAdapters';
  * `adapters`, in this order.
  */
 export const DEV_ADAPTER_FACTORIES = [
+  createAccountDevAdapters,
   createUploadDevAdapters,
   createScanDevAdapters,
   createPlaybackDevAdapters,

@@ -13,7 +13,7 @@ const isAutomated = isBrowser && window.location.search.includes('automated');
 
 // Native modules throw on import in a browser, so the phone's are loaded only on a phone.
 const hostPromise = isBrowser
-  ? Promise.resolve(createBrowserHost())
+  ? Promise.resolve(createBrowserHost({ isAutoSaved: !isAutomated }))
   : import('./createPhoneHost').then((module) => module.createPhoneHost());
 const session = createDevSession({ hostPromise, isBrowser });
 

@@ -23,10 +23,10 @@ async function findViolations(app, runOnly) {
 }
 
 for (const scene of loadScenes()) {
-  test(`${scene.name} has no axe violation`, async ({ app, page }) => {
+  test(`${scene.name} has no axe violation`, async ({ app }) => {
     await openScene(app, scene);
     expect.soft(await findViolations(app, WCAG_RULES)).toEqual([]);
-    await page.emulateMedia({ colorScheme: 'light' });
+    await app.setColorScheme('light');
     expect(await findViolations(app, CONTRAST_RULE)).toEqual([]);
   });
 }

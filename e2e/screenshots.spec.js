@@ -8,10 +8,10 @@ const requestedViewports = process.env.VIEWPORTS?.split(',');
 for (const scene of loadScenes()) {
   test(scene.name, async ({ app, page }) => {
     await openScene(app, scene);
-    for (const viewport of requestedViewports ?? scene.viewports ?? DEFAULT_VIEWPORTS) {
-      await app.setViewport(viewport);
-      for (const colorScheme of schemes) {
-        await page.emulateMedia({ colorScheme });
+    for (const colorScheme of schemes) {
+      await app.setColorScheme(colorScheme);
+      for (const viewport of requestedViewports ?? scene.viewports ?? DEFAULT_VIEWPORTS) {
+        await app.setViewport(viewport);
         await app.waitUntilSettled();
         await page.screenshot({ path: `screenshots/${scene.name}.${viewport}.${colorScheme}.png` });
       }

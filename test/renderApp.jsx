@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { App } from '../src/App';
@@ -12,7 +12,6 @@ import { createTestServices } from './createTestServices';
 
 const Stack = createNativeStackNavigator();
 
-notifyManager.setNotifyFunction((notify) => act(notify));
 // Cache eviction timers would keep Jest's process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -8,11 +8,13 @@ function waitForRequest(request) {
 }
 
 /**
- * Returns a map from path to Blob that is read from memory and written through to IndexedDB.
- * It is usable once `loading` resolves. `flush` resolves once every earlier write is durable.
+ * Returns a map from path to Blob in memory, which `flush` saves to IndexedDB. It is usable once
+ * `loading` resolves.
+ * @param {{ isAutoSaved: boolean }} options Whether every change is flushed at once.
  */
-export function createBlobStore() {
+export function createBlobStore({ isAutoSaved }) {
   const blobs = new Map();
+  const unsavedPaths = new Set();
   let database = null;
   const getObjectStore = (mode) => database.transaction(STORE_NAME, mode).objectStore(STORE_NAME);
 
@@ -26,27 +28,34 @@ export function createBlobStore() {
     }
   }
 
+  function flush() {
+    const objectStore = getObjectStore('readwrite');
+    for (const path of unsavedPaths) {
+      if (blobs.has(path)) objectStore.put({ path, blob: blobs.get(path) });
+      else objectStore.delete(path);
+    }
+    unsavedPaths.clear();
+    // A later transaction starts only after this one has committed.
+    return waitForRequest(getObjectStore('readonly').count());
+  }
+
+  function writeBlob(path, blob) {
+    if (blob) blobs.set(path, blob);
+    else blobs.delete(path);
+    unsavedPaths.add(path);
+    if (isAutoSaved) flush();
+  }
+
   return {
     loading: loadBlobs(),
+    flush,
     get: (path) => blobs.get(path),
     getEntries: () => [...blobs],
-    set(path, blob) {
-      blobs.set(path, blob);
-      getObjectStore('readwrite').put({ path, blob });
-    },
-    delete(path) {
-      blobs.delete(path);
-      getObjectStore('readwrite').delete(path);
-    },
+    set: writeBlob,
+    delete: (path) => writeBlob(path, null),
     replaceAll(entries) {
-      const objectStore = getObjectStore('readwrite');
-      blobs.clear();
-      objectStore.clear();
-      for (const [path, blob] of entries) {
-        blobs.set(path, blob);
-        objectStore.put({ path, blob });
-      }
+      for (const path of [...blobs.keys()]) writeBlob(path, null);
+      for (const [path, blob] of entries) writeBlob(path, blob);
     },
-    flush: () => waitForRequest(getObjectStore('readonly').count()),
   };
 }

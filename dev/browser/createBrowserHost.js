@@ -39,8 +39,8 @@ function createStandIns() {
 }
 
 /** @returns {import('../createDevSession').DevHost} */
-export function createBrowserHost() {
-  const blobStore = createBlobStore();
+export function createBrowserHost({ isAutoSaved }) {
+  const blobStore = createBlobStore({ isAutoSaved });
   const fileSystem = createBrowserFileSystem(blobStore);
   let databaseStorage = null;
 

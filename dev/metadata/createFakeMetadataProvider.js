@@ -51,6 +51,7 @@ export function createFakeMetadataProvider({
           episodeNumber: number,
           name,
           overview,
+          still: getArtworkUrl(`${record.slug}-s${season}e${number}.jpg`),
         })),
       ),
     };

@@ -43,7 +43,7 @@ function listCatalogFiles({ slug, name, year, seasons }) {
 }
 
 /** Imports the sample clips through the real importer, matches them, and marks some as watched or listed. */
-export async function importSampleLibrary({ importer, metadata, library, viewing }, fileSystem) {
+export async function importSampleLibrary({ importer, frames, library, viewing }, fileSystem) {
   const catalogFiles = catalog.filter(({ slug }) => !REMOTE_SLUGS.includes(slug)).flatMap(listCatalogFiles);
   const files = await Promise.all(
     [...OTHER_FILES, ...catalogFiles.reverse()].map(async ({ path, slug }, index) => {
@@ -54,7 +54,7 @@ export async function importSampleLibrary({ importer, metadata, library, viewing
   );
   const { imported, failed } = await importer.importFiles(files);
   if (failed.length > 0) throw new Error(`Sample import failed: ${JSON.stringify(failed)}`);
-  await metadata.processLookups();
+  await frames.extractMissingFrames();
 
   for (const [watchedPath, fraction] of Object.entries(WATCHED_FRACTIONS)) {
     const { fileId } = imported.find(({ path }) => path === watchedPath);

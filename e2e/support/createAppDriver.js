@@ -29,6 +29,13 @@ export async function createAppDriver(page) {
     page,
     setViewport,
 
+    /** Changes the system's scheme, which the app follows by default. */
+    async setColorScheme(colorScheme) {
+      await page.emulateMedia({ colorScheme });
+      // The change is delivered with the next frame, and is lost if a resize re-renders the app first.
+      await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+    },
+
     /**
      * Restarts the app on new storage, with every switch off.
      * @param {{ library?: 'sample'|'empty'|'fresh' }} [options] `fresh` has not been onboarded.

@@ -9,10 +9,16 @@ import { Text } from './Text';
 
 const ASPECT_RATIOS = { poster: 2 / 3, wide: 16 / 9 };
 const MIN_NAMED_WIDTH = 84;
+/** Font size times letters per line, over the width: a word set at that size fills a line. */
+const FULL_WORD_WIDTH_RATIO = 1.45;
 
 function Placeholder({ name, caption, width, height, hasName }) {
   const shortSide = Math.min(width, height);
-  const fontSize = Math.min(26, Math.max(13, shortSide * 0.14));
+  const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
+  const fontSize = Math.max(
+    11,
+    Math.min(26, shortSide * 0.145, (width * FULL_WORD_WIDTH_RATIO) / longestWordLength),
+  );
   return (
     <LinearGradient
       colors={getNameGradient(name)}

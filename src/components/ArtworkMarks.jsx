@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Play from 'lucide-react-native/icons/play';
@@ -7,6 +8,9 @@ import { UNAVAILABLE_LABELS } from '../domain/describeTitle';
 import { Icon } from './Icon';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+
+const SHADE_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)'];
+const SHADE_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0, padding: 8, paddingTop: 20 };
 
 // Each mark is a child of Artwork. The card's own label says the same to screen readers.
 
@@ -45,9 +49,12 @@ export function PlayMark({ className }) {
 
 /** The watched fraction along the bottom edge; nothing at 0. */
 export function ProgressMark({ progress }) {
-  return progress > 0 ? (
-    <ProgressBar progress={progress} isOnArtwork className="absolute inset-x-2 bottom-2" />
-  ) : null;
+  if (progress === 0) return null;
+  return (
+    <LinearGradient colors={SHADE_COLORS} style={SHADE_STYLE}>
+      <ProgressBar progress={progress} isOnArtwork />
+    </LinearGradient>
+  );
 }
 
 /** Greys out what cannot be played now and says why; nothing if it is available. */

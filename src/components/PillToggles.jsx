@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
@@ -7,8 +8,17 @@ import { Chip } from './Chip';
  * @param {{ label: string, options: { value: any, label: string }[], value: any, onChange: (value: any) => void, leading?: import('react').ReactNode, inset?: number }} props
  */
 export function PillToggles({ label, options, value, onChange, leading, inset = 0 }) {
+  const scrollView = useRef(null);
+  const [initialValue] = useState(value);
+
+  // A pill that starts selected, such as a late season, can lie beyond the edge.
+  function revealPill({ nativeEvent: { layout } }) {
+    scrollView.current.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -24,6 +34,7 @@ export function PillToggles({ label, options, value, onChange, leading, inset = 
             role="radio"
             label={option.label}
             isSelected={option.value === value}
+            onLayout={option.value === initialValue ? revealPill : undefined}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -43,7 +44,14 @@ function StatusMark({ title, shape }) {
  * Passing `isSelected` makes it a checkbox.
  * @param {{ title: import('../services/library/createTitleCards').TitleCard, width: number, shape?: 'poster'|'wide', isSelected?: boolean, onPress?: () => void, onLongPress?: () => void }} props
  */
-export function TitleCard({ title, width, shape = 'poster', isSelected, onPress, ...touchableProps }) {
+export const TitleCard = memo(function TitleCard({
+  title,
+  width,
+  shape = 'poster',
+  isSelected,
+  onPress,
+  ...touchableProps
+}) {
   const navigation = useNavigation();
   const isAvailable = title.availability === 'available';
   const isSelectable = isSelected !== undefined;
@@ -87,7 +95,7 @@ export function TitleCard({ title, width, shape = 'poster', isSelected, onPress,
       />
     </Touchable>
   );
-}
+});
 
 /** A TitleCard that is loading, of the same size. */
 export function TitleCardSkeleton({ width, shape = 'poster' }) {

@@ -1,3 +1,4 @@
+import { RevokedSessionNotice } from '../screens/account/RevokedSessionNotice';
 import { ImportResultSheet } from '../screens/import/ImportResultSheet';
 import { NearbyListener } from '../screens/nearby/NearbyListener';
 import { PlaybackHost } from '../screens/player/PlaybackHost';
@@ -9,6 +10,7 @@ export function AppOverlays() {
       <PlaybackHost />
       <ImportResultSheet />
       <NearbyListener />
+      <RevokedSessionNotice />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { accountRoutes } from '../screens/account/accountRoutes';
 import { collectionsRoutes } from '../screens/collections/collectionsRoutes';
 import { nearbyRoutes } from '../screens/nearby/nearbyRoutes';
 import { playerRoutes } from '../screens/player/playerRoutes';
@@ -23,4 +24,5 @@ export const STACK_ROUTES = [
   ...nearbyRoutes,
   ...collectionsRoutes,
   ...sourcesRoutes,
+  ...accountRoutes,
 ];

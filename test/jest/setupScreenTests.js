@@ -10,6 +10,12 @@ Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configura
 // Only a failing query waits this long; real SQLite and files are slow on a busy machine.
 configure({ asyncUtilTimeout: 15000 });
 
+// Screens run on real SQLite, files and timers, whose results arrive between a test's steps. React
+// applies them as it does on a phone, and tests wait for them with `findBy` and `waitFor`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 jest.mock('react-native-reanimated', () => ({

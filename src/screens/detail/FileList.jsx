@@ -10,8 +10,10 @@ import { joinDetails } from '../../domain/format';
 import { usePlayFile } from '../../hooks/usePlayFile';
 import { summarizeFile } from './describeFile';
 
-function nameVersion({ edition, partNumber }, index) {
-  return joinDetails(edition, partNumber && `Part ${partNumber}`) || `Version ${index + 1}`;
+function nameVersion(file, files) {
+  const name = joinDetails(file.edition, file.partNumber && `Part ${file.partNumber}`);
+  const unnamedFiles = files.filter(({ edition, partNumber }) => !edition && !partNumber);
+  return name || (unnamedFiles.length > 1 ? `Version ${unnamedFiles.indexOf(file) + 1}` : 'Standard version');
 }
 
 function PlayableRow({ name, file, isExtra, onOpenSheet }) {
@@ -44,10 +46,10 @@ export function FileList({ detail, onOpenSheet }) {
     <View className="gap-5">
       {hasVersions ? (
         <ListGroup title={files.every(({ partNumber }) => partNumber) ? 'Parts' : 'Versions'}>
-          {files.map((file, index) => (
+          {files.map((file) => (
             <PlayableRow
               key={file.id}
-              name={nameVersion(file, index)}
+              name={nameVersion(file, files)}
               file={file}
               onOpenSheet={onOpenSheet}
             />

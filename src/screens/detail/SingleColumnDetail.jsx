@@ -44,7 +44,7 @@ export function SingleColumnDetail({ detail, season, onChangeSeason, onOpenSheet
               title={detail}
               width={contentWidth}
               height={summaryTop + BACKDROP_OVERLAP}
-              fadeHeight={BACKDROP_OVERLAP + 70}
+              fadeHeight={BACKDROP_OVERLAP + 100}
               scrollY={scrollY}
             />
             <TitleSummary detail={detail} />

@@ -5,7 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 
-import { Artwork, LabelledAction, Text, TitleBadges, TitlePlayButton } from '../../components';
+import { Artwork, Banner, LabelledAction, Text, TitleBadges, TitlePlayButton } from '../../components';
 import { describeTitle } from '../../domain/describeTitle';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
@@ -102,6 +102,13 @@ export function TitleSummary({ detail }) {
         </Text>
       ) : null}
       <ActionRow detail={detail} />
+      {detail.matchState === 'unmatched' ? (
+        <Banner
+          tone="info"
+          title="Kinora didn’t recognise this title"
+          message="Use Fix match to add its poster and details."
+        />
+      ) : null}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function TwoColumnDetail({ detail, season, onChangeSeason, onOpenSheet })
   const columnStyle = { paddingHorizontal: pageInset, paddingBottom: insets.bottom + 16 };
   const castAndFiles = (
     <>
-      <CastRow detail={detail} bleed={pageInset} />
+      <CastRow detail={detail} bleed={10} />
       <GenreChips genres={detail.genres} />
       <FileList detail={detail} onOpenSheet={onOpenSheet} />
     </>

@@ -16,7 +16,7 @@ const MIN_SINGLE_ROW_WIDTH = 360;
 /** Returns the least height of the hero, including its buttons. */
 export function useHeroHeight() {
   const { height, hasRail } = useLayout();
-  return Math.round(Math.max(300, height * (hasRail ? 0.42 : 0.55)));
+  return Math.round(Math.max(300, height * (hasRail ? 0.39 : 0.55)));
 }
 
 function HeroButtons({ title }) {
@@ -65,7 +65,7 @@ export function Hero({ title, scrollY }) {
   const insets = useScreenInsets();
   const height = useHeroHeight();
   const backdropProps = hasRail
-    ? { width: contentWidth * 0.8, height: height + 90, fadeHeight: 190, fadeWidth: contentWidth * 0.42 }
+    ? { width: contentWidth * 0.8, height: height + 90, fadeHeight: 190, fadeWidth: contentWidth * 0.48 }
     : { width: contentWidth, height: height - 30, fadeHeight: 210 };
   return (
     <View

@@ -49,13 +49,13 @@ function LibraryHome({ home }) {
         onScroll={onScroll}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingBottom: insets.bottom + 24 }}
+        contentContainerStyle={{ gap: 4, paddingBottom: insets.bottom + 24 }}
       >
         <Hero title={home.hero} scrollY={scrollY} />
         <View className="gap-2" style={{ paddingHorizontal: pageInset }}>
           <LibraryBanners />
         </View>
-        <ContinueWatchingRow titles={home.continueWatching} />
+        <ContinueWatchingRow titles={home.continueWatching.filter(({ id }) => id !== home.hero.id)} />
         <TitleRow heading="Movies" titles={home.movies} onSeeAll={openGrid('movie')} />
         <TitleRow heading="Series" titles={home.series} onSeeAll={openGrid('series')} />
         <TitleRow

@@ -8,7 +8,8 @@ import { Screen } from '../../components';
 import { formatCount } from '../../domain/format';
 import { useCollections } from '../../hooks/useCollections';
 import { useTitleCount } from '../../hooks/useLibrary';
-import { MoreAccount, MoreRows } from './MoreSlots';
+import { AccountCard } from '../account/AccountCard';
+import { MoreRows } from './MoreRows';
 import { MoreTile } from './MoreTile';
 
 function ListTile({ shelf, routeName, ...tileProps }) {
@@ -42,7 +43,7 @@ function CollectionsTile() {
 export function MoreScreen() {
   return (
     <Screen isTab title="More">
-      <MoreAccount />
+      <AccountCard />
       <View className="flex-row flex-wrap gap-2">
         <ListTile shelf="watchlist" routeName="Watchlist" icon={Bookmark} />
         <ListTile shelf="liked" routeName="Liked" icon={Heart} tint="pink" />

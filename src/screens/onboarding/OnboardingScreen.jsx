@@ -31,7 +31,7 @@ function PageDots({ pageCount, pageIndex }) {
 
 /** The paged introduction, ending with the privacy summary and the optional sign-in. */
 export function OnboardingScreen() {
-  const { settings, fixMatch } = useServices();
+  const { settings, fixMatch, api } = useServices();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, isLandscape } = useLayout();
   const isMotionReduced = useReducedMotion();
@@ -89,14 +89,14 @@ export function OnboardingScreen() {
         </ScrollView>
         <PageDots pageCount={pages.length} pageIndex={pageIndex} />
         <View
-          className={`w-full max-w-[448px] gap-1 self-center px-6 pb-1 ${isLandscape ? 'flex-row-reverse pb-3' : ''}`}
+          className={`w-full max-w-[448px] gap-1 self-center px-6 pb-2 ${isLandscape ? 'flex-row-reverse pb-3' : ''}`}
         >
           <Button
             label={isLastPage ? 'Get started' : 'Continue'}
             onPress={isLastPage ? finish.run : showNextPage}
             className="grow"
           />
-          <Button label="Sign in to sync" variant="text" onPress={signIn.run} />
+          {api.isConfigured ? <Button label="Sign in to sync" variant="text" onPress={signIn.run} /> : null}
         </View>
       </View>
     </View>

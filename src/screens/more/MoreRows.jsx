@@ -3,12 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { ListGroup, ListRow } from '../../components';
+import { DevicesRow, PrivacyRow } from '../account/AccountRows';
 import { NeedsMatchRow } from './NeedsMatchRow';
-
-/** The account and its plan, at the top of More. */
-export function MoreAccount() {
-  return <></>;
-}
 
 /** The rows of More: tools first (Downloads, Needs a match, Devices), then the app's own pages. */
 export function MoreRows() {
@@ -23,9 +19,11 @@ export function MoreRows() {
           onPress={() => navigation.navigate('Downloads')}
         />
         <NeedsMatchRow />
+        <DevicesRow />
       </ListGroup>
       <ListGroup>
         <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
+        <PrivacyRow />
       </ListGroup>
     </>
   );
