@@ -30,25 +30,29 @@ export function createRecordingTransport() {
 
 /** Returns the services of a signed-out device whose backend is at `apiUrl`. */
 export function createDevice(apiUrl, overrides) {
-  return createTestServices({ apiUrl, apiTransport: createRecordingTransport(), ...overrides });
+  const deviceDescription = { name: 'Phone', formFactor: 'phone' };
+  return createTestServices({
+    apiUrl,
+    apiTransport: createRecordingTransport(),
+    deviceDescription,
+    describeThisDevice: () => deviceDescription,
+    ...overrides,
+  });
 }
 
-/** Signs the device in by email code. With `tier: 'pro'` the account also buys a subscription. */
-export async function signIn(services, email, { tier = 'pro', deviceName = 'Phone' } = {}) {
-  const { api, session, entitlement } = services;
-  await api.send({ method: 'POST', url: '/auth/code', data: { email } });
-  const { code } = await api.send({ method: 'GET', url: '/dev/code', params: { email } });
-  const device = { id: await session.getDeviceId(), name: deviceName, platform: 'ios' };
-  await session.beginSession(
-    await api.send({ method: 'POST', url: '/auth/verify', data: { email, code, device } }),
-  );
+/** Signs in a device of `createDevice` by email code. With `tier: 'pro'` the account also buys a subscription. */
+export async function signIn(services, email, options = {}) {
+  const {
+    tier = 'pro',
+    deviceName = 'Phone',
+    syncEnabled = services.settings.store.getState().syncEnabled,
+  } = options;
+  services.adapters.deviceDescription.name = deviceName;
+  await services.signIn.requestCode(email);
+  const { code } = await services.api.send({ method: 'GET', url: '/dev/code', params: { email } });
+  await services.signIn.signInWithCode({ email, code, syncEnabled });
   if (tier === 'pro') {
-    await entitlement.accept(
-      await session.send({
-        method: 'PUT',
-        url: '/entitlement',
-        data: { tier, receipt: `fake-receipt-${email}` },
-      }),
-    );
+    const data = { tier, receipt: `fake-receipt-${email}` };
+    await services.entitlement.sendRequest({ method: 'PUT', url: '/entitlement', data });
   }
 }

@@ -14,6 +14,6 @@ export function useRestore() {
   const showToast = useToast();
   return useAction(useServices().subscription.restore, {
     errorMessage: describeAccountError,
-    onSuccess: (tier) => showToast(RESULT_MESSAGES[tier], tier === 'free' ? {} : { tone: 'success' }),
+    onSuccess: (tier) => showToast(RESULT_MESSAGES[tier], { tone: tier === 'free' ? 'danger' : 'success' }),
   });
 }

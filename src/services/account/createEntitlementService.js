@@ -67,6 +67,7 @@ export function createEntitlementService({ database, session, appState, clock })
     accept,
     sendRequest,
     refresh,
+    requestRefresh,
     load: loadEntitlement,
 
     start() {

@@ -33,7 +33,7 @@ function OfferActions({ state, offer }) {
 
   function finishPurchase(isPurchased, tier) {
     if (!isPurchased) return;
-    showToast(SUCCESS_MESSAGES[tier], { tone: 'success' });
+    showToast(SUCCESS_MESSAGES[tier]);
     navigation.goBack();
   }
 
