@@ -27,14 +27,24 @@ async function createPreviewImage(uri, positionSec) {
   return { uri: canvas.toDataURL('image/jpeg') };
 }
 
+/** A pause right after `play()` rejects its promise, which expo-video's web build leaves unhandled. */
+function rethrowUnlessAborted(error) {
+  if (error.name !== 'AbortError') throw error;
+}
+
 /** The phone's expo-video adapter on the library's web build. */
 export function createBrowserEngine() {
   const engine = createExpoVideoEngine({ supportsPictureInPicture: document.pictureInPictureEnabled });
   return {
     ...engine,
-    createPlayer: (options, listener) => ({
-      ...engine.createPlayer(options, listener),
-      createPreviewImage: (positionSec) => createPreviewImage(options.stream.uri, positionSec),
-    }),
+    createPlayer(options, listener) {
+      const player = engine.createPlayer(options, listener);
+      const { player: webPlayer, ref: viewRef } = player.viewProps;
+      webPlayer.play = () => viewRef.current?.nativeRef.current.play().catch(rethrowUnlessAborted);
+      return {
+        ...player,
+        createPreviewImage: (positionSec) => createPreviewImage(options.stream.uri, positionSec),
+      };
+    },
   };
 }

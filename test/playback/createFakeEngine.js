@@ -48,7 +48,7 @@ export function createFakeEngine(name, players) {
         setSpeed: (speed) => Object.assign(player, { speed }),
         selectAudioTrack: (audioTrackId) => Object.assign(player, { audioTrackId }),
         selectSubtitleTrack: (subtitleTrackId) => Object.assign(player, { subtitleTrackId }),
-        startPictureInPicture: async () => listener.onPictureInPictureChange(true),
+        startPictureInPicture: async () => {},
         createPreviewImage: async (positionSec) => ({ uri: `preview://${positionSec}` }),
         release: () => Object.assign(player, { isReleased: true }),
 

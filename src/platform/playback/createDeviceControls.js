@@ -1,29 +1,7 @@
 import { requireNativeModule } from 'expo';
-import * as Brightness from 'expo-brightness';
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
-
-/** The screen's brightness, from 0 to 1. `restore` undoes every `setLevel` since the last restore. */
-export function createBrightness() {
-  let originalLevel = null;
-  return {
-    getLevel: Brightness.getBrightnessAsync,
-    async setLevel(level) {
-      originalLevel ??= Brightness.getBrightnessAsync();
-      await originalLevel;
-      await Brightness.setBrightnessAsync(level);
-    },
-    async restore() {
-      if (!originalLevel) return;
-      const level = await originalLevel;
-      originalLevel = null;
-      // Android overrides the brightness for this window only; iOS changes it for the whole device.
-      if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-      else await Brightness.setBrightnessAsync(level);
-    },
-  };
-}
 
 /** The device's media volume, from 0 to 1. */
 export function createVolume() {

@@ -101,8 +101,6 @@ export function createExpoVideoPlayer(options, listener) {
       ref: viewRef,
       player: nativePlayer,
       startsPictureInPictureAutomatically: options.playsInBackground,
-      onPictureInPictureStart: () => listener.onPictureInPictureChange(true),
-      onPictureInPictureStop: () => listener.onPictureInPictureChange(false),
     },
     play() {
       shouldPlay = true;

@@ -1,6 +1,6 @@
+import { createBrightness } from './createBrightness';
 import {
   createAudioRoute,
-  createBrightness,
   createOrientation,
   createScreenReader,
   createVolume,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
 import { LevelMeters } from './controls/LevelMeters';
 import { PlayerControls } from './controls/PlayerControls';
 import { GestureFeedback } from './gestures/GestureFeedback';
@@ -18,6 +19,7 @@ import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { usePlayerWindowEffects } from './usePlayerWindowEffects';
 
 function PlayerLayers() {
+  const { playback } = useServices();
   const { isLandscape } = useLayout();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   // A side sheet leaves the picture uncovered. The cast sheet belongs to its button, which must stay mounted.
@@ -31,7 +33,7 @@ function PlayerLayers() {
   usePlayerWindowEffects();
 
   return (
-    <View className="absolute inset-0">
+    <View onAccessibilityEscape={playback.close} className="absolute inset-0">
       <StatusBar style="light" hidden={isLandscape || !isChromeVisible} animated />
       {hasError ? (
         <PlayerError />

@@ -48,7 +48,6 @@
  * @property {(positionSec: number) => void} onProgress About four times a second.
  * @property {(isPlaying: boolean) => void} onPlayingChange Includes pauses by the system; excludes buffering.
  * @property {(isBuffering: boolean) => void} onBufferingChange
- * @property {(isActive: boolean) => void} onPictureInPictureChange
  * @property {() => void} onEnd The stream ended, which includes some dropped connections.
  * @property {(message: string) => void} onError
  */

@@ -88,7 +88,6 @@ export function createEngineRunner(context, { store, stream, openReader, ...hand
       watchForStall(isBuffering);
       if (isBuffering !== store.getState().isBuffering) store.setState({ isBuffering });
     },
-    onPictureInPictureChange: (isInPictureInPicture) => store.setState({ isInPictureInPicture }),
     onTracksChange: handlers.onTracksChange,
     onEnd: () => (isEndOfMedia(store.getState()) ? handlers.onEnd() : handleError()),
     onError: handleError,

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { closeOnDeletion } from './closeOnDeletion';
 import { createPlaybackSession } from './createPlaybackSession';
 import { watchDeviceEvents } from './watchDeviceEvents';
 
@@ -7,17 +8,16 @@ import { watchDeviceEvents } from './watchDeviceEvents';
 export function createPlaybackServices(context) {
   const { brightness, volume, orientation, screenReader } = context;
   const session = createPlaybackSession(context);
-  let stopWatching = null;
+  let unsubscribeFunctions = [];
 
   const playback = {
     ...session,
     start() {
-      stopWatching ??= watchDeviceEvents(session, context);
+      unsubscribeFunctions = [watchDeviceEvents(session, context), closeOnDeletion(session, context)];
     },
     async stop() {
       await session.close();
-      stopWatching?.();
-      stopWatching = null;
+      unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe());
     },
   };
 

@@ -12,6 +12,7 @@ export function createTrackSelection(context, store) {
   let embeddedSubtitleTracks = [];
   /** The exact tracks that the viewer chose in this file, which a language alone does not identify. */
   const chosenTracks = { audio: null, subtitle: null };
+  const unreadableTrackIds = new Set();
   let isStopped = false;
 
   function updateState(patch) {
@@ -38,6 +39,7 @@ export function createTrackSelection(context, store) {
       const findSubtitleText = createCueLookup(await track.readCues());
       if (isStillSelected()) updateState({ findSubtitleText });
     } catch (error) {
+      unreadableTrackIds.add(track.id);
       const subtitleError = { code: error.code, fileName: track.name };
       if (isStillSelected()) updateState({ subtitleTrackId: null, subtitleError });
     }
@@ -45,9 +47,10 @@ export function createTrackSelection(context, store) {
 
   async function applySubtitles() {
     const subtitleTracks = [...fileTracks, ...embeddedSubtitleTracks];
+    const readableTracks = subtitleTracks.filter((track) => !unreadableTrackIds.has(track.id));
     const languages = [preferences.subtitleLanguage, settings.store.getState().preferredSubtitleLanguage];
     const track =
-      findChosenTrack('subtitle', subtitleTracks) ?? chooseSubtitleTrack(subtitleTracks, languages);
+      findChosenTrack('subtitle', subtitleTracks) ?? chooseSubtitleTrack(readableTracks, languages);
     const { player, subtitleTrackId: previousTrackId } = store.getState();
     const subtitleTrackId = track?.id ?? null;
     player?.selectSubtitleTrack(track?.isFile ? null : subtitleTrackId);
@@ -104,6 +107,8 @@ export function createTrackSelection(context, store) {
       );
       if (!track || isStopped) return;
       fileTracks = [track, ...fileTracks.filter(({ name }) => name !== track.name)];
+      // A file that was edited and picked again has the same id, and must replace its earlier cues.
+      updateState({ subtitleTrackId: null });
       await Promise.all([chooseSubtitles(track), memory.savePickedFile(file)]);
     },
 

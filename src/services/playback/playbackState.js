@@ -43,5 +43,4 @@ export const IDLE_STATE = {
   capabilities: {},
   speed: 1,
   aspectMode: 'fit',
-  isInPictureInPicture: false,
 };

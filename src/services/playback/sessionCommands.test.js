@@ -1,5 +1,10 @@
 import { createTestServices } from '../../../test/createTestServices';
-import { getPlayer, playFile, startPlayback } from '../../../test/playback/playbackTestHelpers';
+import {
+  getPlayer,
+  playFile,
+  startPlayback,
+  waitForStatus,
+} from '../../../test/playback/playbackTestHelpers';
 
 it('pauses when headphones disconnect', async () => {
   const { services, player } = await startPlayback();
@@ -52,6 +57,15 @@ it('adds up seeks while the player still reports the old position', async () => 
   playback.seekBy(10);
 
   expect(player.positionSec).toBe(80);
+});
+
+it('closes when the playing title is deleted', async () => {
+  const { services, player, titleId } = await startPlayback();
+
+  await services.library.deleteTitles([titleId]);
+  await waitForStatus(services, 'idle');
+
+  expect(player.isReleased).toBe(true);
 });
 
 it('does not reload the file that is already playing', async () => {

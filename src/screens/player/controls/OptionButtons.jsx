@@ -22,26 +22,27 @@ function useSheetOpener() {
   return (openSheet) => () => store.setState({ openSheet });
 }
 
-/** Speed, aspect, and audio and subtitles. The caller lays them out. */
-export function OptionButtons() {
+/** Speed, aspect, and audio and subtitles. `isCompact` gives each a label or an icon, not both. */
+export function OptionButtons({ isCompact }) {
   const createOpener = useSheetOpener();
   const speed = usePlayback((state) => formatSpeed(state.speed));
   const aspect = usePlayback((state) => ASPECT_MODES.find((mode) => mode.id === state.aspectMode).name);
+  const TracksButton = isCompact ? RoundButton : PillButton;
   return (
     <>
       <PillButton
-        icon={Gauge}
+        icon={isCompact ? null : Gauge}
         label={speed}
         description={`Speed, ${speed}`}
         onPress={createOpener('speed')}
       />
       <PillButton
-        icon={Proportions}
+        icon={isCompact ? null : Proportions}
         label={aspect}
         description={`Aspect, ${aspect}`}
         onPress={createOpener('aspect')}
       />
-      <PillButton icon={Captions} label="Audio & subtitles" onPress={createOpener('tracks')} />
+      <TracksButton icon={Captions} label="Audio & subtitles" onPress={createOpener('tracks')} />
     </>
   );
 }

@@ -11,7 +11,7 @@ export function PillButton({ icon, label, description = label, onPress }) {
     <Touchable
       aria-label={description}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-2 px-3.5 ${GLASS_CLASS_NAME}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-2 px-3.5 ${GLASS_CLASS_NAME}`}
     >
       {icon ? <Icon icon={icon} size={18} /> : null}
       <Text variant="label" isTabular numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>

@@ -10,10 +10,13 @@ import { TopBar } from './TopBar';
 import { TransportButtons } from './TransportButtons';
 
 const MIN_SPACIOUS_HEIGHT_PT = 760;
+const MIN_REGULAR_WIDTH_PT = 375;
 
 /** The controls below the video, within reach of the thumb. */
 export function PortraitControls() {
-  const isSpacious = useLayout().height >= MIN_SPACIOUS_HEIGHT_PT;
+  const { width, height } = useLayout();
+  const isSpacious = height >= MIN_SPACIOUS_HEIGHT_PT;
+  const isCompact = width < MIN_REGULAR_WIDTH_PT;
   return (
     <View pointerEvents="box-none" className="flex-1 justify-between">
       <TopBar />
@@ -27,7 +30,7 @@ export function PortraitControls() {
             <View pointerEvents="none" className="flex-1">
               <PlayerTitle variant="title" />
             </View>
-            <ContentsButtons />
+            {isCompact ? null : <ContentsButtons />}
             <RotateButton />
           </View>
           <SeekBar />
@@ -37,7 +40,8 @@ export function PortraitControls() {
         </View>
         <TransportButtons />
         <View pointerEvents="box-none" className="flex-row flex-wrap justify-center gap-2">
-          <OptionButtons />
+          <OptionButtons isCompact={isCompact} />
+          {isCompact ? <ContentsButtons /> : null}
         </View>
       </View>
     </View>

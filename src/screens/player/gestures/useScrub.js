@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../../hooks/useServices';
@@ -11,6 +11,16 @@ import { usePlayerUi } from '../PlayerUiContext';
 export function useScrub() {
   const { playback } = useServices();
   const { store, sharedValues } = usePlayerUi();
+
+  // A rotation or an error can unmount a gesture in mid-scrub, and then it never ends.
+  useEffect(
+    () => () => {
+      if (store.getState().dragKind !== 'scrub') return;
+      sharedValues.scrubSec.set(null);
+      store.setState({ dragKind: null, scrubSec: null });
+    },
+    [sharedValues, store],
+  );
 
   return useMemo(() => {
     const { scrubSec, positionSec } = sharedValues;

@@ -64,7 +64,7 @@ export function NextEpisodeCard({ episode, countdownSec, canCancel }) {
             label="Cancel"
             variant="secondary"
             size="small"
-            className="min-w-32"
+            className="grow"
             onPress={playback.cancelNext}
           />
         ) : null}
@@ -72,7 +72,7 @@ export function NextEpisodeCard({ episode, countdownSec, canCancel }) {
           label="Next episode"
           icon={SkipForward}
           size="small"
-          className="flex-1"
+          className="shrink grow-[2]"
           onPress={playback.playNext}
         />
       </View>

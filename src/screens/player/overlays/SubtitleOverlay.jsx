@@ -7,7 +7,7 @@ import { usePlayerInsets } from '../usePlayerInsets';
 import { useVideoFrame } from '../useVideoFrame';
 import { useSubtitleText } from './useSubtitleText';
 
-const CONTROLS_HEIGHTS_PT = { landscape: 84, portrait: 290 };
+const CONTROLS_HEIGHTS_PT = { landscape: 84, portrait: 260 };
 
 function SubtitleLine({ findSubtitleText, areControlsVisible }) {
   const text = useSubtitleText(findSubtitleText);
