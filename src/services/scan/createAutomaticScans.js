@@ -6,10 +6,12 @@ import { DEVICE_DIRECTORY_TYPE } from './createDeviceDirectoryProvider';
 const SHARED_DIRECTORY_SOURCE_ID = 'shared-directory';
 /** Listing a picked directory takes several calls into another process for each file. */
 const PICKED_DIRECTORY_INTERVAL_MS = 15 * 60_000;
+/** The system can withhold the background task for days. */
+const REMOTE_INTERVAL_MS = 6 * 60 * 60_000;
 
 /**
  * Starts the scans that nobody has to ask for, at launch and on return to the app: interrupted ones, and those
- * of directories on the device.
+ * of sources whose last scan is too old.
  */
 export function createAutomaticScans({
   database,
@@ -17,6 +19,7 @@ export function createAutomaticScans({
   sourceAccess,
   deviceDirectories,
   appState,
+  connectivity,
   clock,
   changes,
 }) {
@@ -38,14 +41,23 @@ export function createAutomaticScans({
     changes.emit('sources');
   }
 
+  function isStale({ id, category, status, lastScanAt }) {
+    if (id === SHARED_DIRECTORY_SOURCE_ID) return true;
+    const ageMs = clock.now() - lastScanAt;
+    if (category === 'device') return ageMs >= PICKED_DIRECTORY_INTERVAL_MS;
+    return (
+      status === 'ok' &&
+      lastScanAt !== null &&
+      ageMs >= REMOTE_INTERVAL_MS &&
+      connectivity.store.getState().isWifi
+    );
+  }
+
   const runDueScans = createSingleFlight(async () => {
     await addSharedDirectorySource();
     const interruptedIds = await listInterruptedSourceIds(database);
-    const isDue = ({ id, category, lastScanAt }) =>
-      interruptedIds.includes(id) ||
-      id === SHARED_DIRECTORY_SOURCE_ID ||
-      (category === 'device' && clock.now() - lastScanAt >= PICKED_DIRECTORY_INTERVAL_MS);
-    await scanner.scanAllSources({ isDue: (source) => unsubscribe !== null && isDue(source) });
+    const isDue = (source) => unsubscribe !== null && (interruptedIds.includes(source.id) || isStale(source));
+    await scanner.scanAllSources({ isDue });
   });
 
   function requestScans() {

@@ -157,12 +157,22 @@ describe('stopping', () => {
 });
 
 describe('automatic scans', () => {
-  it('leave a server alone', async () => {
-    const { services, listedPaths } = await createTestSource(createMovies(1), SERVER);
-    services.automaticScans.start();
-    await services.automaticScans.runDueScans();
-    expect(listedPaths).toEqual([]);
-  });
+  it.each([
+    { ageHours: 5, isWifi: true, listingCount: 0 },
+    { ageHours: 6, isWifi: false, listingCount: 0 },
+    { ageHours: 6, isWifi: true, listingCount: 1 },
+  ])(
+    'of a server make $listingCount listings after $ageHours hours with isWifi=$isWifi',
+    async ({ ageHours, isWifi, listingCount }) => {
+      const { services, listedPaths } = await createScannedSource({ 'Low Tide.mp4': null });
+      listedPaths.length = 0;
+      services.adapters.clock.advance(ageHours * 3_600_000);
+      services.adapters.network.setState({ isWifi });
+      services.automaticScans.start();
+      await services.automaticScans.runDueScans();
+      expect(listedPaths).toHaveLength(listingCount);
+    },
+  );
 
   it('repeat for a picked directory after 15 minutes', async () => {
     const { services, scan, listedPaths } = await createTestSource({ 'Low Tide.mp4': null });
