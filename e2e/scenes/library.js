@@ -53,6 +53,17 @@ export const scenes = [
     },
   },
   {
+    name: 'library-loading',
+    library: 'empty',
+    async open({ page }) {
+      await page.evaluate(async () => {
+        await window.kinora.launch();
+        window.kinora.services.library.getHome = () => new Promise(() => {});
+      });
+      await page.getByRole('tab', { name: 'Library' }).waitFor();
+    },
+  },
+  {
     name: 'library-error',
     library: 'empty',
     async open(app) {

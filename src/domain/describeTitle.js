@@ -1,5 +1,5 @@
 import { formatCount, formatDuration, formatEpisodeCode, formatTimeLeft, joinDetails } from './format';
-import { formatChannelCount, getResolution } from './search/fileTraits';
+import { getResolution } from './search/fileTraits';
 
 /** Why a title cannot be played now, by availability. */
 export const UNAVAILABLE_LABELS = {
@@ -9,6 +9,7 @@ export const UNAVAILABLE_LABELS = {
   missing: 'File not found',
 };
 
+const CHANNEL_LABELS = { 1: 'Mono', 2: 'Stereo', 6: '5.1', 7: '6.1', 8: '7.1' };
 const RESOLUTION_LABELS = { '4k': '4K', '1080p': 'HD', '720p': 'HD', sd: 'SD' };
 
 /** Returns "4K", "HD" or "SD", or null for a file that was not probed. */
@@ -16,12 +17,17 @@ export function formatResolution(dimensions) {
   return RESOLUTION_LABELS[getResolution(dimensions)] ?? null;
 }
 
+/** Formats a number of audio channels as "Stereo" or "5.1". */
+export function formatChannels(channelCount) {
+  return CHANNEL_LABELS[channelCount] ?? `${channelCount} channels`;
+}
+
 /** Returns the labels of a title's format badges, such as 4K, HDR, 5.1 and CC. */
 export function getFormatLabels(format) {
   return [
     formatResolution(format),
     format.hdrTransfer && 'HDR',
-    format.audioChannelCount > 2 && formatChannelCount(format.audioChannelCount),
+    format.audioChannelCount > 2 && formatChannels(format.audioChannelCount),
     format.hasSubtitleTracks && 'CC',
   ].filter(Boolean);
 }

@@ -1,7 +1,7 @@
-import { formatResolution } from '../../domain/describeTitle';
+import { formatChannels, formatResolution } from '../../domain/describeTitle';
 import { formatBytes, formatDuration, joinDetails } from '../../domain/format';
 import { getLanguageName } from '../../domain/playback/languages';
-import { formatChannelCount, formatCodec, getCodecFamily } from '../../domain/search/fileTraits';
+import { formatCodec, getCodecFamily } from '../../domain/search/fileTraits';
 
 const HDR_NAMES = { smpte2084: 'HDR10', 'arib-std-b67': 'HLG' };
 
@@ -28,7 +28,7 @@ export function listFileFacts(file) {
     ['Video', joinDetails(nameCodec(file.videoCodec), HDR_NAMES[file.hdrTransfer])],
     ...file.audioTracks.map(({ language, codec, channels }) => [
       'Audio',
-      joinDetails(getLanguageName(language), nameCodec(codec), channels && formatChannelCount(channels)),
+      joinDetails(getLanguageName(language), nameCodec(codec), channels && formatChannels(channels)),
     ]),
     [
       'Subtitles',
