@@ -13,6 +13,7 @@
  * @property {Crypto} crypto
  * @property {FilePicker} filePicker
  * @property {{ activate: (tag: string) => Promise<void>, deactivate: (tag: string) => Promise<void> }} keepAwake
+ * @property {{ shareFile: (uri: string, options: { mimeType: string }) => Promise<void> }} fileSharer The share sheet.
  * @property {{ open: () => Promise<void> }} systemSettings Opens the app's page in the system settings.
  * @property {string | null} apiUrl The backend's address; null in a build without sync.
  * @property {import('./metadata/MetadataProvider').SearchableMetadataProvider | null} metadataProvider

@@ -1,5 +1,6 @@
 import { createAccountServices } from './account/createAccountServices';
 import { runInBackground } from './backgroundTasks';
+import { createBackupServices } from './backup/createBackupServices';
 import { createLibraryServices } from './library/createLibraryServices';
 import { createLocalServerServices } from './localServer/createLocalServerServices';
 import { createMetadataServices } from './metadata/createMetadataServices';
@@ -20,6 +21,7 @@ const FEATURE_FACTORIES = [
   createScanServices,
   createSourcesServices,
   createSearchServices,
+  createBackupServices,
   createPlaybackServices,
   createNearbyServices,
 ];

@@ -75,6 +75,7 @@ function createKeepAwake() {
 
 /** @returns {import('../../src/services/adapters').CoreAdapters} On real SQLite and real files in `rootDirectory`. */
 export function createCoreTestAdapters(rootDirectory) {
+  const sharedUris = [];
   const appStateListeners = createListeners();
   const systemSettings = { openCount: 0, open: async () => void (systemSettings.openCount += 1) };
   return {
@@ -93,6 +94,7 @@ export function createCoreTestAdapters(rootDirectory) {
     filePicker: createFilePicker(),
     keepAwake: createKeepAwake(),
     systemSettings,
+    fileSharer: { sharedUris, shareFile: async (uri) => void sharedUris.push(uri) },
     apiUrl: null,
     metadataProvider: null,
     sourceProviders: [],

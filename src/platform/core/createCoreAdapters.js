@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { parseApiUrl } from '../../config/apiUrl';
 import { createAppState } from './createAppState';
@@ -29,6 +30,7 @@ export function createCoreAdapters() {
       createUuid: randomUUID,
     },
     keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
+    fileSharer: { shareFile: (uri, { mimeType }) => shareAsync(uri, { mimeType }) },
     systemSettings: { open: () => Linking.openSettings() },
     metadataProvider: null,
     sourceProviders: [],

@@ -7,9 +7,10 @@ import {
   listStampedChanges,
   listUnstampedChanges,
   reassignPendingChanges,
+  replacePendingChange,
   updatePendingChange,
 } from '../database/repositories/outboxRepository';
-import { updateSyncSession } from '../database/repositories/syncSessionRepository';
+import { loadSyncSession, updateSyncSession } from '../database/repositories/syncSessionRepository';
 import { listTitleIdsByItemIds } from '../database/repositories/titleKeyRepository';
 import {
   listListEntries,
@@ -20,6 +21,29 @@ import { saveViewingRecord } from '../viewing/recordChanges';
 import { toListChange, toProgressChange } from './syncMessages';
 
 const NO_ACCOUNT = '';
+
+async function loadState(transaction) {
+  return {
+    playbackStates: await listPlaybackStates(transaction),
+    listEntries: await listListEntries(transaction),
+  };
+}
+
+function toStampedChanges({ playbackStates, listEntries }) {
+  return [
+    ...playbackStates.map((state) => ({ ...toProgressChange(state), updatedAt: state.updatedAt })),
+    ...listEntries.map((entry) => ({ ...toListChange(entry), updatedAt: entry.updatedAt })),
+  ];
+}
+
+const toOutboxRow = (change, accountId) => ({
+  ...change,
+  accountId,
+  changedAt: change.updatedAt,
+  minUpdatedAt: change.updatedAt,
+});
+
+const getChangeKey = ({ subject, subjectId }) => `${subject}/${subjectId}`;
 
 /** This device's copy of an account's synced state, and its outbox. Every function runs in the caller's transaction. */
 export function createReplica({ titleSummaries, clock }) {
@@ -50,22 +74,11 @@ export function createReplica({ titleSummaries, clock }) {
 
   /** Queues every row of the account that has no pending change. */
   async function queueAllState(transaction, accountId) {
+    const { playbackStates, listEntries } = await loadState(transaction);
     const isOwn = (record) => record.accountId === accountId;
-    const records = [
-      ...(await listPlaybackStates(transaction))
-        .filter(isOwn)
-        .map((state) => [toProgressChange(state), state]),
-      ...(await listListEntries(transaction)).filter(isOwn).map((entry) => [toListChange(entry), entry]),
-    ];
-    for (const [change, { updatedAt }] of records) {
-      await addPendingChange(transaction, {
-        ...change,
-        accountId,
-        changedAt: updatedAt,
-        minUpdatedAt: updatedAt,
-        updatedAt,
-      });
-    }
+    const ownState = { playbackStates: playbackStates.filter(isOwn), listEntries: listEntries.filter(isOwn) };
+    for (const change of toStampedChanges(ownState))
+      await addPendingChange(transaction, toOutboxRow(change, accountId));
   }
 
   async function reassignAll(transaction, fromAccountId, toAccountId) {
@@ -99,6 +112,20 @@ export function createReplica({ titleSummaries, clock }) {
       }
       await deletePendingChanges(transaction, supersededIds);
       await showChanges(transaction, accountId, accepted);
+    },
+
+    /** Takes over the states and list entries of a backup that are newer than the stored ones, with their own times. */
+    async mergeRestoredState(transaction, restoredState) {
+      const { accountId, clockOffsetMs } = await loadSyncSession(transaction);
+      const serverNow = clock.now() + clockOffsetMs;
+      const storedChanges = toStampedChanges(await loadState(transaction));
+      const storedTimes = new Map(storedChanges.map((change) => [getChangeKey(change), change.updatedAt]));
+      const newerChanges = toStampedChanges(restoredState)
+        .map((change) => ({ ...change, updatedAt: Math.min(change.updatedAt, serverNow) }))
+        .filter((change) => change.updatedAt > (storedTimes.get(getChangeKey(change)) ?? -1));
+      for (const change of newerChanges)
+        await replacePendingChange(transaction, toOutboxRow(change, accountId));
+      await showChanges(transaction, accountId, newerChanges);
     },
 
     /** Makes the next sync fetch and send all of the account's state. */

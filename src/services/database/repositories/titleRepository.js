@@ -54,3 +54,13 @@ export function dismissTitle(executor, titleId) {
 export function deleteTitle(executor, titleId) {
   return executor.run('DELETE FROM titles WHERE id = ?', [titleId]);
 }
+
+/** Returns the titles that have manual metadata or a manually linked file. */
+export async function listCorrectedTitleIds(executor) {
+  const rows = await executor.all(
+    `SELECT DISTINCT title_id AS titleId FROM media_files JOIN titles ON titles.id = title_id
+     WHERE kind <> 'extra'
+       AND (is_link_manual = 1 OR title_id IN (SELECT title_id FROM title_metadata WHERE origin = 'manual'))`,
+  );
+  return rows.map(({ titleId }) => titleId);
+}

@@ -1,0 +1,3 @@
+import { BackupScreen } from './BackupScreen';
+
+export const backupRoutes = [{ name: 'Backup', component: BackupScreen }];
