@@ -1,5 +1,7 @@
 import { formatBytes, formatEpisodeCode, joinDetails } from '../../domain/format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const WAIT_MESSAGES = {
   needsWifi: 'Waiting for Wi-Fi',
   needsConnection: 'Needs connection',
@@ -20,7 +22,7 @@ const FAILURE_MESSAGES = {
 export function formatDownloadName({ titleName, seasonNumber, episodeNumbers, airDate, partNumber }) {
   const [episodeNumber] = episodeNumbers;
   const episode = episodeNumber === undefined ? airDate : formatEpisodeCode({ seasonNumber, episodeNumber });
-  return joinDetails(titleName, episode, partNumber && `Part ${partNumber}`);
+  return joinDetails(titleName, episode?.replace(' ', NO_BREAK_SPACE), partNumber && `Part ${partNumber}`);
 }
 
 /** Returns the status line of an unfinished download and its text colour. */

@@ -27,7 +27,7 @@ function ProviderRow({ provider, isLocked, isPending, onPress }) {
       {...getSourceIcon(provider)}
       title={provider.displayName}
       subtitle={SUBTITLES[provider.category]}
-      value={isLocked ? 'Needs Pro' : null}
+      value={isLocked ? 'Pro' : null}
       trailing={isPending ? <ActivityIndicator aria-label="Connecting" color={colors.accentText} /> : null}
       onPress={onPress}
     />

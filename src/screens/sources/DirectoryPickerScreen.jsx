@@ -82,7 +82,7 @@ export function DirectoryPickerScreen({ navigation, route }) {
       footer={
         <>
           <Text variant="caption" color="muted" className="text-center">
-            Kinora finds the videos here and in every folder inside.
+            Includes every folder inside.
           </Text>
           <Button
             label={path ? 'Use this folder' : 'Use all folders'}

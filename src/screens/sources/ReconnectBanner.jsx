@@ -31,7 +31,7 @@ export function SourceReconnectBanner({ source }) {
   return (
     <Banner
       title={`${source.label} signed you out`}
-      message={`Reconnect to play ${source.fileCount > 0 ? formatCount(source.fileCount, 'video') : 'its videos'}.`}
+      message={`${source.fileCount > 0 ? formatCount(source.fileCount, 'video') : 'Its videos'} can’t play.`}
       actionLabel="Reconnect"
       onAction={startReconnection}
     />

@@ -30,20 +30,25 @@ export function ServerForm({ type, sourceId, storedLogin }) {
     gcTime: 0,
     async mutationFn() {
       const input = { address, username, password };
-      if (sourceId) return { isSaved: (await sources.reconnectSource(sourceId, input)) === 'connected' };
+      if (sourceId) return sources.reconnectSource(sourceId, input);
       await sources.authorizeDraft(type, input);
-      return { isSaved: false };
+      return 'needsDirectory';
+    },
+    onSuccess(result) {
+      if (result !== 'needsDirectory') return;
+      if (sourceId) showToast('Connected. Choose your folder at this address.');
+      navigation.navigate('DirectoryPicker', { path: '' });
     },
   });
-  const { data: result, error } = connection;
+  const { data: outcome, error } = connection;
 
   // In an effect, so that the discard prompt has been lifted before the screen is left.
   useEffect(() => {
-    if (!result) return;
-    if (!result.isSaved) return navigation.navigate('DirectoryPicker', { path: '' });
-    showToast('Connected');
-    navigation.goBack();
-  }, [result, navigation, showToast]);
+    if (outcome === 'connected') {
+      showToast('Connected');
+      navigation.goBack();
+    }
+  }, [outcome, navigation, showToast]);
 
   const submitForm = () => connection.mutate();
   const isLoginRejected = error?.code === 'authExpired';
@@ -103,7 +108,7 @@ export function ServerForm({ type, sourceId, storedLogin }) {
         />
       </View>
       <ServerHelp />
-      <DiscardChangesSheet hasChanges={isEdited && isFocused && !result?.isSaved} />
+      <DiscardChangesSheet hasChanges={isEdited && isFocused && outcome !== 'connected'} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ const CONNECTION_MESSAGES = {
   unreachable: 'Couldn’t connect. Check your connection and try again.',
   authExpired: 'The user name or password wasn’t accepted.',
   permissionDenied: 'This account isn’t allowed to open that folder.',
-  notFound: 'There’s no folder at this address. Check the path.',
+  notFound: 'Couldn’t find that folder. Check its path, and whether it was moved.',
   sourceLimitReached: 'The free plan has room for one source of this kind.',
   unsupportedDirectory: 'Choose a folder on this device’s storage, an SD card or a USB drive.',
   duplicateSource: 'This folder is already one of your sources.',

@@ -1,6 +1,6 @@
 import { runInBackground } from '../backgroundTasks';
 import {
-  deleteDownload,
+  deleteDownloads,
   deleteDownloadRule,
   listDownloadRecords,
   queueDownload,
@@ -59,10 +59,10 @@ export function createDownloadService(context) {
   async function removeFiles(fileIds) {
     // First, so that a transfer cannot finish after its path was cleared.
     await pauseDownloads(fileIds);
-    for (const fileId of fileIds) {
-      await catalog.updateFile(fileId, { downloadPath: null });
-      await deleteDownload(database, fileId);
+    for (const { id, downloadPath } of await listMediaFiles(database, fileIds)) {
+      if (downloadPath) await catalog.updateFile(id, { downloadPath: null });
     }
+    await deleteDownloads(database, fileIds);
     await queue.reconcileQueue();
     changes.emit('library');
   }
@@ -132,9 +132,11 @@ export function createDownloadService(context) {
 
     /** Cancels or removes downloads. A rule that would fetch one of them again ends. */
     async removeDownloads(fileIds) {
-      for (const { fileId, titleId, isAutomatic } of await listDownloadRecords(database)) {
-        if (isAutomatic && fileIds.includes(fileId)) await deleteDownloadRule(database, titleId);
-      }
+      const automaticDownloads = (await listDownloadRecords(database)).filter(
+        ({ fileId, isAutomatic }) => isAutomatic && fileIds.includes(fileId),
+      );
+      for (const titleId of new Set(automaticDownloads.map((download) => download.titleId)))
+        await deleteDownloadRule(database, titleId);
       await removeFiles(fileIds);
     },
 

@@ -63,8 +63,8 @@ export function requeueFailedDownloads(executor, errorCodes) {
   );
 }
 
-export function deleteDownload(executor, fileId) {
-  return executor.run('DELETE FROM downloads WHERE file_id = ?', [fileId]);
+export function deleteDownloads(executor, fileIds) {
+  return executor.run(`DELETE FROM downloads WHERE file_id IN ${JSON_VALUES}`, [JSON.stringify(fileIds)]);
 }
 
 /** Deletes the unfinished downloads of files that no cloud source or server holds any more. */
