@@ -23,7 +23,7 @@ test('drags the rating slider and saves the search as a collection', async ({ ap
   await page.getByRole('button', { name: /^Show \d+ results/ }).click();
 
   await page.getByRole('button', { name: 'Save as collection' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Good ones');
+  await page.getByRole('textbox', { name: 'Collection name' }).fill('Good ones');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: 'Good ones' })).toBeVisible();

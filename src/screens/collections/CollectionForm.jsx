@@ -74,7 +74,7 @@ export function CollectionForm({ collection }) {
     >
       <Preview draft={draft} />
       <TextField
-        label="Name"
+        label="Collection name"
         placeholder="Family night"
         value={draft.name}
         error={nameError}

@@ -4,9 +4,17 @@ import Check from 'lucide-react-native/icons/check';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { EmptyState, ErrorState, GridSkeleton, IconButton, Screen, StateFrame } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  GridSkeleton,
+  IconButton,
+  Screen,
+  StateFrame,
+} from '../../components';
 import { useCollections } from '../../hooks/useCollections';
 import { useLayout } from '../../hooks/useLayout';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
@@ -16,7 +24,7 @@ import { ReorderList } from './ReorderList';
 const GAP = 12;
 const MIN_CARD_WIDTH = 230;
 
-function CollectionGrid({ collections, onCreate }) {
+function CollectionGrid({ collections, onCreate, onReorder }) {
   const { contentWidth, pageInset } = useLayout();
   const insets = useScreenInsets();
   const rowWidth = contentWidth - 2 * pageInset + GAP;
@@ -55,6 +63,11 @@ function CollectionGrid({ collections, onCreate }) {
       {collections.data.map((collection) => (
         <CollectionCard key={collection.id} collection={collection} width={cardWidth} />
       ))}
+      {collections.data.length > 1 ? (
+        <View className="w-full items-center pt-2">
+          <Button label="Reorder" icon={ArrowUpDown} variant="secondary" size="small" onPress={onReorder} />
+        </View>
+      ) : null}
     </ScrollView>
   );
 }
@@ -82,16 +95,13 @@ export function CollectionsScreen() {
     <Screen
       title="Collections"
       isScrollable={false}
-      actions={
-        <>
-          {collections.data?.length > 1 ? (
-            <IconButton icon={ArrowUpDown} label="Reorder" onPress={() => setIsReordering(true)} />
-          ) : null}
-          <IconButton icon={Plus} label="New collection" onPress={createCollection} />
-        </>
-      }
+      actions={<IconButton icon={Plus} label="New collection" onPress={createCollection} />}
     >
-      <CollectionGrid collections={collections} onCreate={createCollection} />
+      <CollectionGrid
+        collections={collections}
+        onCreate={createCollection}
+        onReorder={() => setIsReordering(true)}
+      />
     </Screen>
   );
 }

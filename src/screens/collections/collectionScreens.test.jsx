@@ -30,7 +30,7 @@ it('shows the new name after an edit', async () => {
   await press('Collection options');
   await press('Edit collection');
 
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'The best');
+  fireEvent.changeText(await screen.findByLabelText('Collection name'), 'The best');
   await press('Save');
 
   expect(await screen.findByRole('heading', { name: 'The best' })).toBeOnTheScreen();
@@ -39,12 +39,12 @@ it('shows the new name after an edit', async () => {
 it('keeps the draft when the save fails', async () => {
   const { services } = await renderRoute('EditCollection');
   jest.spyOn(services.collections, 'createCollection').mockRejectedValue(new Error('disk full'));
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Sunday');
+  fireEvent.changeText(await screen.findByLabelText('Collection name'), 'Sunday');
 
   await press('Save');
 
   expect(await screen.findByText('Couldn’t save the collection. Try again.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sunday');
+  expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Sunday');
 });
 
 it('deletes a collection after a confirmation', async () => {

@@ -9,29 +9,34 @@ import { useConstraints, useResultCounts } from '../../hooks/useSearch';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** Returns the ways to loosen `criteria` that give results: one filter less, else no filters, else no text. */
-function useSuggestions(criteria) {
-  const singleRemovals = useConstraints(criteria).map(({ label, criteriaWithout }) => ({
-    label: `Remove “${label}”`,
-    criteria: criteriaWithout,
-  }));
-  const fallbacks = [
-    { label: 'Remove all filters', criteria: { ...EMPTY_CRITERIA, query: criteria.query } },
-    { label: 'Remove the words', criteria: { ...criteria, query: '' } },
-  ];
-  const candidates = singleRemovals.length > 0 ? [...singleRemovals, ...fallbacks] : [];
-  const counts = useResultCounts(candidates.map((candidate) => candidate.criteria));
-  const useful = candidates
-    .map((candidate, index) => ({
-      ...candidate,
-      resultCount: counts[index],
-      isSingle: index < singleRemovals.length,
-    }))
+function useWithResults(suggestions) {
+  const counts = useResultCounts(suggestions.map(({ criteria }) => criteria));
+  return suggestions
+    .map((suggestion, index) => ({ ...suggestion, resultCount: counts[index] }))
     .filter(({ resultCount }) => resultCount > 0);
-  const singles = useful
-    .filter(({ isSingle }) => isSingle)
-    .sort((left, right) => right.resultCount - left.resultCount);
-  return singles.length > 0 ? singles.slice(0, MAX_SUGGESTION_COUNT) : useful.slice(0, 1);
+}
+
+/** Returns the ways to loosen `criteria` that give results: one filter less, else no filters or no text. */
+function useSuggestions(criteria) {
+  const constraints = useConstraints(criteria);
+  const removals = useWithResults(
+    constraints.map(({ label, criteriaWithout }) => ({
+      label: `Remove “${label}”`,
+      criteria: criteriaWithout,
+    })),
+  );
+  const fallbacks = useWithResults(
+    [
+      constraints.length > 1 && {
+        label: 'Remove all filters',
+        criteria: { ...EMPTY_CRITERIA, query: criteria.query },
+      },
+      constraints.length > 0 &&
+        criteria.query && { label: 'Remove the words', criteria: { ...criteria, query: '' } },
+    ].filter(Boolean),
+  );
+  if (removals.length === 0) return fallbacks;
+  return removals.sort((left, right) => right.resultCount - left.resultCount).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** The empty state of a search, which names the filters that stand in the way. */

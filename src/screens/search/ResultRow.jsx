@@ -27,6 +27,7 @@ import { describeMatch } from './describeMatch';
 import { HighlightedText } from './HighlightedText';
 
 const POSTER_WIDTH = 68;
+const TABLET_POSTER_WIDTH = 96;
 const SKELETON_ROW_COUNT = 6;
 
 function describeStatus({ availability, watchState, resume }) {
@@ -35,6 +36,7 @@ function describeStatus({ availability, watchState, resume }) {
 
 /** One result, with the match tinted. If the name does not hold the match, a line says what does. */
 export function ResultRow({ title, query, onPress }) {
+  const { isTablet } = useLayout();
   const terms = getQueryTerms(query);
   const isNameMatch = hasAllTerms(title.name, terms);
   const { data: match } = useMatchExplanation(title.id, query, !isNameMatch);
@@ -52,7 +54,8 @@ export function ResultRow({ title, query, onPress }) {
       <Artwork
         uri={title.posterUri ?? title.frameUri ?? title.backdropUri}
         name={title.name}
-        width={POSTER_WIDTH}
+        width={isTablet ? TABLET_POSTER_WIDTH : POSTER_WIDTH}
+        hasName={false}
       >
         {title.watchState === 'seen' ? <SeenMark /> : null}
         <ProgressMark progress={getWatchedFraction(title.resume)} />

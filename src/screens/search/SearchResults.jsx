@@ -13,7 +13,7 @@ import { useIsIndexCatchingUp, useResultCount, useSearchResults } from '../../ho
 import { NoResults } from './NoResults';
 import { ResultRow, ResultsSkeleton } from './ResultRow';
 
-const MIN_COLUMN_WIDTH = 360;
+const MIN_COLUMN_WIDTH = 440;
 
 function ResultsHeader({ criteria }) {
   const navigation = useNavigation();

@@ -32,7 +32,7 @@ export function SearchScreen() {
       <View className="flex-row items-center gap-2 pb-1" style={{ paddingHorizontal: pageInset }}>
         <SearchField
           label="Search your library"
-          placeholder="Titles, people, episodes"
+          placeholder="Titles and people"
           maxLength={MAX_QUERY_LENGTH}
           value={criteria.query}
           onChangeText={(query) => setCriteria({ ...criteria, query })}
