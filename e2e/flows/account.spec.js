@@ -10,7 +10,7 @@ const getButton = ({ page }, name) => page.getByRole('button', { name }).last();
 
 async function prepareDevice(app, account) {
   await app.start({ library: 'empty' });
-  await pickFiles(app, [{ name: 'Paper Moons (2022).mp4' }]);
+  await pickFiles(app, [{ name: 'Paper Moons (2008).mp4' }]);
   await expect.poll(() => app.findTitleId('Paper Moons').catch(() => null)).toBeTruthy();
   await signIn(app, account);
 }

@@ -122,6 +122,7 @@ const paywallScenes = [
     params: { feature: 'sync' },
     text: 'not on sale yet',
   }),
+  createScene('paywall-subscribed', { prepare: subscribe, route: 'Paywall', text: 'You have Kinora Pro' }),
   createScene('paywall-not-set-up', { prepare: removeBackend, route: 'Paywall', text: 'Sync isn’t set up' }),
   createScene('paywall-store-failed', {
     prepare: turnOn('billingFails'),
@@ -187,7 +188,13 @@ const deviceScenes = [
 ];
 
 const familyScenes = [
-  createScene('family-join', { prepare: signIn, route: 'Family', text: 'Have an invitation?' }),
+  createScene('family-none', { prepare: signIn, route: 'Family', text: 'Start your own' }),
+  createScene('family-join', {
+    prepare: signIn,
+    route: 'Family',
+    act: (app) => pressButton(app, 'Join a family'),
+    text: 'the subscriber sent you',
+  }),
   createScene('family-owner', {
     prepare: runInOrder(subscribe, addFamilyMembers),
     route: 'Family',

@@ -16,6 +16,14 @@ export function extractCode(text) {
   return (wholeCode ?? asciiText).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
+/** Returns the code after an edit made the field's text `text`. A pasted code, or a seventh digit, starts over. */
+export function applyCodeEdit(previousCode, text) {
+  const appendedCode = text.startsWith(previousCode) ? extractCode(text.slice(previousCode.length)) : '';
+  const isReplacement =
+    appendedCode.length === CODE_LENGTH || (appendedCode && previousCode.length === CODE_LENGTH);
+  return isReplacement ? appendedCode : extractCode(text);
+}
+
 /** Returns a typed or pasted invitation code as "ABCDE-23456", or null if `text` holds none. */
 export function parseInviteCode(text) {
   const bareCode = text.replace(/[\s-]/g, '').match(/^([a-z\d]{5})([a-z\d]{5})$/i);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { extractCode, parseEmail, parseInviteCode } from './signInInput';
+import { applyCodeEdit, extractCode, parseEmail, parseInviteCode } from './signInInput';
 
 it.each([
   [' Robin@Example.com ', 'robin@example.com'],
@@ -20,6 +20,16 @@ it.each([
   ['code', ''],
 ])('extractCode(%j) is %j', (text, expected) => {
   expect(extractCode(text)).toBe(expected);
+});
+
+it.each([
+  ['types a digit', '04', '048', '048'],
+  ['deletes a digit', '048213', '04821', '04821'],
+  ['pastes after a wrong code', '111111', '111111048 213', '048213'],
+  ['pastes after two digits', '11', '11048213', '048213'],
+  ['types after a wrong code', '111111', '1111110', '0'],
+])('edits the code when the viewer %s', (_, previousCode, text, expected) => {
+  expect(applyCodeEdit(previousCode, text)).toBe(expected);
 });
 
 it('extracts at most six digits from any text', () => {

@@ -4,12 +4,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 
-import { Avatar, Card, Icon, ListRow, Text, Touchable } from '../../components';
+import { Card, Icon, ListRow, Text, Touchable } from '../../components';
 import { joinDetails } from '../../domain/format';
 import { TRIAL_DURATION_DAYS } from '../../domain/tiers';
 import { useEntitlement, useNow, useSession } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { AccentGradient } from './AccentGradient';
+import { AccountAvatar } from './AccountAvatar';
 import { describePlan, getAccountName } from './accountWording';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -49,11 +50,10 @@ function PlanStrip() {
 function SignedInRow({ account }) {
   const navigation = useNavigation();
   const { summary } = useSyncSummary();
-  const name = getAccountName(account);
   return (
     <ListRow
-      leading={<Avatar name={name[0]} size={AVATAR_SIZE} />}
-      title={name}
+      leading={<AccountAvatar account={account} size={AVATAR_SIZE} />}
+      title={getAccountName(account)}
       subtitle={summary.text}
       status={summary.status}
       onPress={() => navigation.navigate('Account')}

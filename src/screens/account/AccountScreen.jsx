@@ -5,8 +5,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Avatar, ListGroup, ListRow, Screen, Text } from '../../components';
+import { ListGroup, ListRow, Screen, Text } from '../../components';
 import { useSession } from '../../hooks/useAccount';
+import { AccountAvatar } from './AccountAvatar';
 import { DevicesRow } from './AccountRows';
 import { getAccountName, PROVIDER_NAMES } from './accountWording';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -17,12 +18,11 @@ import { SyncSection } from './SyncSection';
 import { useRestore } from './useRestore';
 
 function Identity({ account }) {
-  const name = getAccountName(account);
   return (
     <View accessible className="flex-row items-center gap-4 px-1">
-      <Avatar name={name[0]} size={64} />
+      <AccountAvatar account={account} size={64} />
       <View className="flex-1">
-        <Text variant="heading">{name}</Text>
+        <Text variant="heading">{getAccountName(account)}</Text>
         <Text variant="secondary" color="muted">
           Created with {PROVIDER_NAMES[account.provider]}
         </Text>

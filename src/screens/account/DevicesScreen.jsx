@@ -45,7 +45,7 @@ function LimitBanner({ devices, deviceLimit }) {
     return (
       <Banner
         title="Sync is paused on this device"
-        message="Free syncs one device. Unlink the others to sync this one. Your changes are kept until then."
+        message="Free syncs one device. Unlink the others to sync this one."
         {...action}
       />
     );

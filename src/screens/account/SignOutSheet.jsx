@@ -38,7 +38,7 @@ export function SignOutSheet({ isOpen, onClose }) {
       }
     >
       <Text color="muted">
-        This device stops syncing and goes back to Free. Your library, progress and lists stay on it.
+        This device stops syncing and uses the Free plan. Your library, progress and lists stay on it.
       </Text>
       {hasUnsentChanges ? (
         <Banner

@@ -16,7 +16,7 @@ const SIGNED_OUT = {
 const REVOKED = {
   icon: LogOut,
   title: 'You were signed out',
-  message: 'This device is no longer linked to your account. Your library and progress are still here.',
+  message: 'This device is no longer linked. Your library and progress are still here.',
 };
 
 /** The state of a build without a backend. */
@@ -25,7 +25,7 @@ export function NotSetUpState() {
     <EmptyState
       icon={CloudOff}
       title="Sync isn’t set up"
-      message="This version of Kinora has no accounts. Your library and progress are kept on this device."
+      message="This version of Kinora has no accounts. Your library stays on this device."
     />
   );
 }

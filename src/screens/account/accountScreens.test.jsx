@@ -141,9 +141,26 @@ describe('Family sharing', () => {
 
   it('explains a refused code beside its field', async () => {
     await renderFamily({}, { 'POST /family/join': refuseWith('familyFull') });
+    await press(/^Join a family/);
     await enterText('Invitation code', 'abcde23456');
-    await press('Join family');
+    await press(/^Join$/);
     expect(await screen.findByText('This family has no place left.')).toBeOnTheScreen();
+  });
+
+  it('shows the family after joining it', async () => {
+    const { backend } = await renderFamily();
+    backend.handlers['POST /family/join'] = () => {
+      backend.handlers['GET /family'] = () => ({
+        memberLimit: 5,
+        owner: { email: 'sam@example.com' },
+        members: [],
+      });
+      return (backend.entitlement = createEntitlement({ tier: 'pro', familyShared: true }));
+    };
+    await press(/^Join a family/);
+    await enterText('Invitation code', 'abcde23456');
+    await press(/^Join$/);
+    expect(await screen.findByText('Shares Pro with you')).toBeOnTheScreen();
   });
 
   it('removes a member after a confirmation', async () => {

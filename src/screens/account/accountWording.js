@@ -66,7 +66,7 @@ export function describePlan({ tier, expiresAt, familyShared, trialUsed }, now) 
     };
   }
   if (tier === 'trial') {
-    const explanation = `Free until ${formatDay(expiresAt)}. Your library stays when it ends.`;
+    const explanation = `Free until ${formatDay(expiresAt)}. Your library stays.`;
     return { name: 'Pro trial', detail: formatDaysLeft(expiresAt, now), explanation };
   }
   if (familyShared)

@@ -84,7 +84,7 @@ const LOOKUP_SECTION = {
       icon: Search,
       tint: 'pink',
       title: 'Posters and descriptions',
-      text: 'A title’s name and year are sent to a movie database to find them, also with sync off.',
+      text: 'A title’s name is sent to a movie database to find them, also with sync off.',
     },
   ],
 };

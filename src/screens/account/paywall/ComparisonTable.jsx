@@ -23,15 +23,13 @@ function ComparisonRow({ label, free, pro, isHighlighted }) {
       aria-label={`${label}. Free: ${free ?? 'not included'}. Pro: ${pro}.`}
       className="min-h-[37px] flex-row items-center border-t border-white/10 py-1"
     >
-      <View className="flex-1 flex-row items-center gap-1.5">
-        <Cell
-          variant={isHighlighted ? 'label' : 'secondary'}
-          color={isHighlighted ? 'accentText' : 'foreground'}
-          className="shrink"
-        >
-          {label}
-        </Cell>
-      </View>
+      <Cell
+        variant={isHighlighted ? 'label' : 'secondary'}
+        color={isHighlighted ? 'accentText' : 'foreground'}
+        className="flex-1"
+      >
+        {label}
+      </Cell>
       <Cell color="muted" className="w-[27%] text-center">
         {free ?? '–'}
       </Cell>

@@ -59,6 +59,9 @@ function OfferActions({ state, offer }) {
       <>
         {failure ?? <TrialTerms offer={offer} />}
         <Button label={`Start ${offer.trialDays}-day free trial`} {...getPurchaseProps('trial')} />
+        {offer.subscription ? (
+          <Button label="Subscribe now" variant="secondary" size="small" {...getPurchaseProps('pro')} />
+        ) : null}
       </>
     );
   }

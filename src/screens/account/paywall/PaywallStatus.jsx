@@ -17,7 +17,7 @@ export function PaywallStatus({ state, offer }) {
         <Banner
           tone="info"
           title="Sync isn’t set up"
-          message="Pro needs an account, and this version of Kinora has none. Everything in Free works."
+          message="This version of Kinora has no accounts, which Pro needs. Everything in Free works."
         />
       );
     case 'trialUsed':

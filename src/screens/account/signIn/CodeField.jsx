@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '../../../components';
-import { CODE_LENGTH, extractCode } from '../../../domain/account/signInInput';
+import { applyCodeEdit, CODE_LENGTH } from '../../../domain/account/signInInput';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme } from '../../../theme';
 
@@ -56,7 +56,7 @@ export function CodeField({ label, value, error, onChange }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance={scheme}
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={(text) => onChange(applyCodeEdit(value, text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, INVISIBLE_STYLE]}

@@ -7,8 +7,8 @@ import { parseEmail } from '../../../domain/account/signInInput';
 import { useServices } from '../../../hooks/useServices';
 import { describeAccountError } from '../accountWording';
 
-/** Takes an address, has a code mailed to it, and then calls `onCodeSent(email)`. */
-export function EmailForm({ onCodeSent }) {
+/** Takes an address, has a code mailed to it, and then calls `onCodeSent(email)`. `children` go above the button. */
+export function EmailForm({ onCodeSent, children }) {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
   const request = useMutation({
@@ -43,6 +43,7 @@ export function EmailForm({ onCodeSent }) {
         onChangeText={changeText}
         onSubmitEditing={submit}
       />
+      {children}
       <Button label="Email me a code" isLoading={request.isPending} onPress={submit} />
     </View>
   );

@@ -35,7 +35,7 @@ export function SignInCodeScreen({ navigation, route }) {
     <SignInFrame
       emblem={<Icon icon={Mail} size={34} color="white" strokeWidth={1.75} />}
       headline="Check your email"
-      message={`We sent a code to ${email}. It works for 10 minutes.`}
+      message={`Within 10 minutes, enter the code that we sent to ${email}`}
     >
       <CodeField label="Six-digit code" value={code} error={attempt.errorMessage} onChange={changeCode} />
       <View className="gap-2">

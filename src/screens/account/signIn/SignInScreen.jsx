@@ -33,17 +33,18 @@ export function SignInScreen({ navigation }) {
       headline="Pick up on any device"
       message="No password needed. If you’re new, this creates your account."
     >
-      <Card>
-        <SwitchRow
-          icon={RefreshCw}
-          tint="teal"
-          title="Sync"
-          subtitle="Your watchlist, and with Pro your progress. Never your videos."
-          value={syncEnabled}
-          onChange={setSyncEnabled}
-        />
-      </Card>
-      <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email, syncEnabled })} />
+      <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email, syncEnabled })}>
+        <Card>
+          <SwitchRow
+            icon={RefreshCw}
+            tint="teal"
+            title="Sync"
+            subtitle="Your watchlist, and with Pro your progress"
+            value={syncEnabled}
+            onChange={setSyncEnabled}
+          />
+        </Card>
+      </EmailForm>
       <ProviderButtons isPending={attempt.isPending} onSelect={(provider) => attempt.start({ provider })} />
       {attempt.errorMessage ? <Banner tone="danger" title={attempt.errorMessage} /> : null}
       <Button

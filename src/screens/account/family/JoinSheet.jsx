@@ -1,19 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, Card, Text, TextField, useToast } from '../../../components';
+import { Button, Sheet, Text, TextField, useToast } from '../../../components';
 import { parseInviteCode } from '../../../domain/account/signInInput';
 import { useServices } from '../../../hooks/useServices';
 import { describeAccountError } from '../accountWording';
 
-/** Joins a family with an invitation code. */
-export function JoinForm() {
+/** Joins a family with an invitation code, which stays in the field if the sheet is closed. */
+export function JoinSheet({ isOpen, onClose }) {
   const showToast = useToast();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
   const join = useMutation({
     mutationFn: useServices().family.joinFamily,
-    onSuccess: () => showToast('You joined the family. Pro is on.'),
+    onSuccess() {
+      onClose();
+      setText('');
+      showToast('You joined the family. Pro is on.');
+    },
     onError: (error) => setErrorMessage(describeAccountError(error)),
   });
 
@@ -23,16 +27,20 @@ export function JoinForm() {
   }
 
   function submit() {
+    if (join.isPending) return;
     const code = parseInviteCode(text);
     if (code) join.mutate(code);
     else setErrorMessage('A code has ten letters and digits, like ABCDE-23456.');
   }
 
   return (
-    <Card className="gap-3 p-4">
-      <Text role="heading" aria-level={2} variant="heading">
-        Have an invitation?
-      </Text>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Join a family"
+      footer={<Button label="Join" isLoading={join.isPending} onPress={submit} />}
+    >
+      <Text color="muted">Enter the code that the subscriber sent you.</Text>
       <TextField
         label="Invitation code"
         placeholder="ABCDE-23456"
@@ -45,7 +53,6 @@ export function JoinForm() {
         onChangeText={changeText}
         onSubmitEditing={submit}
       />
-      <Button label="Join family" variant="tinted" isLoading={join.isPending} onPress={submit} />
-    </Card>
+    </Sheet>
   );
 }
