@@ -30,6 +30,10 @@ function createStandIns() {
       createUuid: () => crypto.randomUUID(),
     },
     filePicker: createBrowserFilePicker(),
+    fileSharer: {
+      shareFile: async (uri) =>
+        Object.assign(document.createElement('a'), { href: uri, download: '' }).click(),
+    },
     keepAwake: { activate: async () => {}, deactivate: async () => {} },
     systemSettings: { open: async () => {} },
     apiUrl: null,

@@ -1,4 +1,5 @@
 import { accountRoutes } from '../screens/account/accountRoutes';
+import { backupRoutes } from '../screens/backup/backupRoutes';
 import { collectionsRoutes } from '../screens/collections/collectionsRoutes';
 import { nearbyRoutes } from '../screens/nearby/nearbyRoutes';
 import { playerRoutes } from '../screens/player/playerRoutes';
@@ -25,4 +26,5 @@ export const STACK_ROUTES = [
   ...collectionsRoutes,
   ...sourcesRoutes,
   ...accountRoutes,
+  ...backupRoutes,
 ];

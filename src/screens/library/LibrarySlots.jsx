@@ -10,7 +10,7 @@ export function LibraryHeaderActions({ variant }) {
 export function LibraryBanners() {
   return (
     <>
-      <ReconnectBanner />
+      <ReconnectBanner className="mt-4" />
     </>
   );
 }

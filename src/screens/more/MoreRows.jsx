@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 
@@ -23,6 +24,7 @@ export function MoreRows() {
       </ListGroup>
       <ListGroup>
         <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
+        <ListRow icon={Archive} tint="blue" title="Backup" onPress={() => navigation.navigate('Backup')} />
         <PrivacyRow />
       </ListGroup>
     </>
