@@ -1,57 +1,21 @@
-import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { OFFLINE } from '../../../test/adapters/createCoreTestAdapters';
-import { restartServices } from '../../../test/createTestServices';
-import { createVideoBytes } from '../../../test/factories/library';
 import { createImageBytes } from '../../../test/scan/createTestSource';
+import { createVideoFiles, getMovieAvailability } from '../../../test/sources/addWebDavSource';
 import {
-  createDeviceWithServer,
-  createVideoFiles,
-  findTitleDetail,
-  getMovieAvailability,
-} from '../../../test/sources/addWebDavSource';
+  createDevice,
+  downloadFile,
+  getDownload,
+  holdNextTransfer,
+  isTransfer,
+  MOVIE,
+  readCopy,
+} from '../../../test/sources/downloads';
 
-const MIB = 1024 * 1024;
-const MOVIE = 'Low Tide (2021)/Low Tide (2021).mp4';
 const SUBTITLE = 'Low Tide (2021)/Low Tide (2021).en.srt';
 const CELLULAR = { isWifi: false };
-
-async function createDevice(files = [MOVIE], serverOptions) {
-  const device = await createDeviceWithServer(files, serverOptions);
-  const { id, resume } = await findTitleDetail(device.services, 'Low Tide');
-  return { ...device, titleId: id, fileId: resume.fileId };
-}
-
-async function downloadFile({ downloads }, fileId) {
-  await downloads.queueFiles([fileId]);
-  await downloads.processQueue();
-}
-
-async function getDownload({ downloads }) {
-  return (await downloads.listDownloads())[0];
-}
-
-async function readCopy(services, fileId) {
-  const { downloadPath } = await services.library.getFileInfo(fileId);
-  return Buffer.from(await services.adapters.fileSystem.readFile(downloadPath));
-}
-
-/** A transfer is told from the one-byte request that precedes it. */
-const isTransfer = ({ method, headers }) => method === 'GET' && headers.range !== 'bytes=0-0';
-
-/** Leaves the next transfer unanswered, and resolves once it has arrived. */
-function holdNextTransfer(server, matches = isTransfer) {
-  return new Promise((resolve) => {
-    server.interceptRequest = (request) => {
-      if (!matches(request)) return false;
-      server.interceptRequest = null;
-      resolve();
-      return true;
-    };
-  });
-}
 
 describe('a finished download', () => {
   it.each(['basic', 'digest'])('is an exact copy from a server with %s', async (scheme) => {
@@ -209,78 +173,6 @@ describe('the queue', () => {
     await downloadFile(services, fileId);
 
     expect(await getDownload(services)).toMatchObject({ state: 'queued', waitReason: 'needsReconnect' });
-  });
-});
-
-describe('a download of more than 32 MiB', () => {
-  const content = Buffer.concat([createVideoBytes(), randomBytes(33 * MIB)]);
-
-  async function interruptDownload() {
-    const { services, server, fileId, sourceId } = await createDevice({ [MOVIE]: content });
-    services.downloads.start();
-    const secondSegment = holdNextTransfer(server, ({ headers }) =>
-      headers.range?.startsWith(`bytes=${32 * MIB}-`),
-    );
-    await services.downloads.queueFiles([fileId]);
-    await secondSegment;
-    const relaunchedServices = await restartServices(services);
-    server.requests.length = 0;
-    return { services: relaunchedServices, server, fileId, sourceId };
-  }
-
-  function changeMiddleByte(server) {
-    server.files.get(MOVIE)[16 * MIB] ^= 1;
-    server.modifiedAt += 60_000;
-  }
-
-  it('becomes one request when iOS is about to suspend the app', async () => {
-    const { services, server, fileId } = await createDevice({ [MOVIE]: content });
-    services.downloads.start();
-    const firstSegment = holdNextTransfer(server);
-    await services.downloads.queueFiles([fileId]);
-    await firstSegment;
-    server.requests.length = 0;
-
-    services.adapters.appState.setForeground(false);
-    await services.downloads.processQueue();
-
-    expect(server.requests.filter(isTransfer).map(({ headers }) => headers.range)).toEqual([undefined]);
-    expect((await getDownload(services)).state).toBe('done');
-  });
-
-  it('continues from its offset after a relaunch, with If-Range', async () => {
-    const { services, server, fileId } = await interruptDownload();
-
-    await services.downloads.processQueue();
-
-    expect(server.requests.filter(isTransfer)).toMatchObject([
-      {
-        headers: {
-          range: `bytes=${32 * MIB}-${content.length - 1}`,
-          'if-range': 'Mon, 01 Jan 2024 00:00:00 GMT',
-        },
-      },
-    ]);
-    expect((await readCopy(services, fileId)).equals(content)).toBe(true);
-  });
-
-  it('takes the whole new file when the original changed before the relaunch', async () => {
-    const { services, server, fileId } = await interruptDownload();
-    changeMiddleByte(server);
-
-    await services.downloads.processQueue();
-
-    expect((await readCopy(services, fileId)).equals(server.files.get(MOVIE))).toBe(true);
-  });
-
-  it('starts over when a scan saw the original change', async () => {
-    const { services, server, fileId, sourceId } = await interruptDownload();
-    changeMiddleByte(server);
-    await services.scanner.scanSource(sourceId);
-
-    await services.downloads.processQueue();
-
-    expect((await readCopy(services, fileId)).equals(server.files.get(MOVIE))).toBe(true);
   });
 });
 

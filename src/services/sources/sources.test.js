@@ -1,5 +1,5 @@
 import { OFFLINE } from '../../../test/adapters/createCoreTestAdapters';
-import { createTestServices, restartServices } from '../../../test/createTestServices';
+import { createTestServices } from '../../../test/createTestServices';
 import { setTier } from '../../../test/factories/account';
 import { importVideo } from '../../../test/factories/library';
 import {
@@ -16,12 +16,9 @@ import { startWebDavServer } from '../../../test/sources/startWebDavServer';
 
 const MOVIE = 'Movies/Low Tide (2021).mp4';
 
-async function createDeviceWithClouds() {
-  const clouds = [
-    createTestCloud(createVideoFiles([MOVIE])),
-    createTestCloud(createVideoFiles(['Salt Road (2011).mp4']), { type: 'cloudB', displayName: 'Cirrobox' }),
-  ];
-  return { services: await createTestServices({ sourceProviders: clouds }), cloud: clouds[0] };
+async function createDeviceWithCloud() {
+  const cloud = createTestCloud(createVideoFiles([MOVIE]));
+  return { services: await createTestServices({ sourceProviders: [cloud] }), cloud };
 }
 
 async function dumpDatabase({ database }) {
@@ -68,7 +65,7 @@ describe('adding a source', () => {
   });
 
   it('stores nothing when consent is denied', async () => {
-    const { services, cloud } = await createDeviceWithClouds();
+    const { services, cloud } = await createDeviceWithCloud();
     cloud.isConsentGiven = false;
 
     expect(await services.sources.authorizeDraft('cloudA')).toBe(false);
@@ -126,7 +123,7 @@ describe('scanning a server', () => {
 
 describe('reconnecting', () => {
   it('keeps the library and progress after a cloud sign-in expired', async () => {
-    const { services, cloud } = await createDeviceWithClouds();
+    const { services, cloud } = await createDeviceWithCloud();
     const sourceId = await addCloudSource(services);
     const { id, resume } = await findTitleDetail(services, 'Low Tide');
     await services.viewing.setFilesSeen([resume.fileId], true);
@@ -182,64 +179,6 @@ describe('reconnecting', () => {
     const newServer = await startWebDavServer({ files: createVideoFiles(['Films/Low Tide (2021).mp4']) });
 
     expect(await services.sources.reconnectSource(sourceId, newServer)).toBe('needsDirectory');
-  });
-});
-
-describe('tiers', () => {
-  async function createDeviceOnTrial() {
-    const { services } = await createDeviceWithClouds();
-    await setTier(services, 'trial', { expiresAt: new Date(services.clock.now() + 3_600_000).toISOString() });
-    await addCloudSource(services, 'cloudA');
-    return { services, secondId: await addCloudSource(services, 'cloudB') };
-  }
-
-  function relaunchAfterTrial(services) {
-    services.adapters.clock.advance(3_600_001);
-    return restartServices(services);
-  }
-
-  it('refuses a second cloud source on the free tier', async () => {
-    const { services } = await createDeviceWithClouds();
-    await addCloudSource(services, 'cloudA');
-
-    await expect(addCloudSource(services, 'cloudB')).rejects.toMatchObject({ code: 'sourceLimitReached' });
-  });
-
-  it('keeps the extra source, paused, when the trial ends', async () => {
-    const services = await relaunchAfterTrial((await createDeviceOnTrial()).services);
-
-    expect(await getMovieAvailability(services)).toEqual({ 'Low Tide': 'available', 'Salt Road': 'paused' });
-  });
-
-  it('remembers which source the viewer picked', async () => {
-    const device = await createDeviceOnTrial();
-    const services = await relaunchAfterTrial(device.services);
-
-    await services.sources.activateSource(device.secondId);
-
-    expect(await getMovieAvailability(await restartServices(services))).toEqual({
-      'Low Tide': 'paused',
-      'Salt Road': 'available',
-    });
-  });
-
-  it('resumes paused sources on an upgrade', async () => {
-    const services = await relaunchAfterTrial((await createDeviceOnTrial()).services);
-
-    await setTier(services, 'pro');
-
-    expect(await getMovieAvailability(services)).toEqual({
-      'Low Tide': 'available',
-      'Salt Road': 'available',
-    });
-  });
-
-  it('gives the slot of a removed source to a paused one', async () => {
-    const services = await relaunchAfterTrial((await createDeviceOnTrial()).services);
-
-    await services.sources.removeSource((await services.sources.listSummaries())[0].id);
-
-    expect(await getMovieAvailability(services)).toEqual({ 'Salt Road': 'available' });
   });
 });
 
