@@ -112,6 +112,16 @@ export const scenes = [
     },
   },
   {
+    name: 'player-ended',
+    viewports: ['phone', 'landscape'],
+    async open(app) {
+      await openPausedPlayer(app, 'Tin Harbor', -9);
+      await clickButton(app, 'Cancel');
+      await reportEngineEvent(app, 'onEnd');
+      await app.page.getByRole('button', { name: 'Play again' }).waitFor();
+    },
+  },
+  {
     name: 'player-locked',
     viewports: ['landscape'],
     async open(app) {

@@ -30,8 +30,12 @@ export async function openPlayer(app, name, startSec) {
 /** Like `openPlayer`, and pauses on the first frame. */
 export async function openPausedPlayer(app, name, startSec) {
   await openPlayer(app, name, startSec);
-  await app.page.getByRole('button', { name: 'Pause' }).waitFor();
-  await app.page.evaluate(() => window.kinora.services.playback.pause());
+  await app.page.waitForFunction(() => {
+    const { playback } = window.kinora.services;
+    if (playback.store.getState().status === 'idle') return false;
+    playback.pause();
+    return true;
+  });
   await waitForPlaybackStatus(app, 'ready');
   await app.page.waitForFunction(() => {
     const video = document.querySelector('video');

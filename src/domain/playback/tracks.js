@@ -10,9 +10,9 @@ import { getLanguageName } from './languages';
  */
 
 /** The remembered choice "no subtitles". */
-export const SUBTITLES_OFF = 'off';
+const SUBTITLES_OFF = 'off';
 /** The remembered choice of a track that declares no language. */
-export const UNDETERMINED_LANGUAGE = 'und';
+const UNDETERMINED_LANGUAGE = 'und';
 
 /** Commentaries and forced or signs-only subtitles are nobody's first choice for a language. */
 const SECONDARY_TRACK_PATTERN = /\b(?:commentary|forced|signs|description)\b/i;

@@ -16,7 +16,7 @@ const FORCED_ASPECT_RATIOS = { '16:9': 16 / 9, '4:3': 4 / 3 };
 const PORTRAIT_CENTER_RATIO = 0.38;
 
 /** Returns the largest size of `aspectRatio` inside `bounds`. */
-export function fitSize(aspectRatio, bounds) {
+function fitSize(aspectRatio, bounds) {
   const width = Math.min(bounds.width, bounds.height * aspectRatio);
   return { width, height: width / aspectRatio };
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { createPickedFile } from '../../../test/factories/library';
 import { getPlayer, getSavedState, waitForStatus } from '../../../test/playback/playbackTestHelpers';
 import { dragOnVideo, press, renderPlayer, tapVideo } from '../../../test/playback/renderPlayer';
 
@@ -137,6 +138,20 @@ it('offers the next episode for the last 10 s', async () => {
   await act(() => waitForStatus(services, 'ready'));
 
   expect(getSubtitle(services)).toBe('S1 E2');
+});
+
+it('shows a picked subtitle file, shifted by the delay', async () => {
+  const { services } = await renderPlayer({ startSec: 62 });
+  const srt = '00:01:00,000 --> 00:01:02,000\nEarlier line\n\n00:01:02,000 --> 00:01:04,000\nLater line\n';
+  services.adapters.filePicker.pickedFiles = [createPickedFile('download.srt', srt)];
+  await press('Pause');
+  await press('Audio & subtitles');
+  await press('Choose a subtitle file');
+  await screen.findByText('Later line', { includeHiddenElements: true });
+
+  await press('Show subtitles later');
+
+  expect(await screen.findByText('Earlier line', { includeHiddenElements: true })).toBeTruthy();
 });
 
 it('plays an episode from the list', async () => {

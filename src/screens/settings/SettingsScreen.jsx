@@ -1,4 +1,5 @@
 import { Screen } from '../../components';
+import { SyncSection } from '../account/SyncSection';
 import { AppearanceSection } from './AppearanceSection';
 import { LanguageSection } from './LanguageSection';
 import { PlaybackSection } from './PlaybackSection';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <PlaybackSection />
       <LanguageSection />
       <SubtitleStyleSection />
+      <SyncSection />
     </Screen>
   );
 }

@@ -6,6 +6,9 @@ import { createFilePlayback } from './createFilePlayback';
 import { createLibrarySource, createStreamSource } from './playbackSources';
 import { IDLE_STATE, INITIAL_FILE_STATE } from './playbackState';
 
+/** A paused player that is seeked to its very end reports no end, and cannot be resumed. */
+const SEEK_END_MARGIN_SEC = 1;
+
 /** The one thing that plays on this device, and the commands that control it. See docs/player.md. */
 export function createPlaybackSession(context) {
   const { settings } = context;
@@ -92,8 +95,8 @@ export function createPlaybackSession(context) {
 
   function seekTo(requestedSec) {
     const { status, playable, durationSec } = store.getState();
-    const positionSec = clampPosition(requestedSec, durationSec);
-    if (status === 'ended' && positionSec < durationSec) reopenAt(positionSec);
+    const positionSec = clampPosition(requestedSec, durationSec - SEEK_END_MARGIN_SEC);
+    if (status === 'ended' && requestedSec < durationSec) reopenAt(positionSec);
     else if (playable && (status === 'ready' || status === 'loading')) current.seekTo(positionSec);
   }
 

@@ -1,7 +1,7 @@
 import { lookup as lookupMimeType } from 'mime-types';
 
 /** Tells whether an engine with `capabilities` can fetch `stream` by itself. */
-export function canOpenDirectly(stream, capabilities) {
+function canOpenDirectly(stream, capabilities) {
   // ExoPlayer cannot answer a Digest challenge, and libVLC cannot over HTTPS.
   if (stream.requiresDigest) return false;
   if (stream.uri.startsWith('content:')) return capabilities.contentUris;

@@ -59,6 +59,12 @@ it('adds up seeks while the player still reports the old position', async () => 
   expect(player.positionSec).toBe(80);
 });
 
+it('stops a seek past the end one second before it', async () => {
+  const { playback, player } = await startPlayback({ durationSec: 600 });
+  playback.seekTo(900);
+  expect(player.positionSec).toBe(599);
+});
+
 it('closes when the playing title is deleted', async () => {
   const { services, player, titleId } = await startPlayback();
 
