@@ -3,6 +3,7 @@ import { createNearbyDevAdapters } from './nearby/createNearbyDevAdapters';
 import { createPlaybackDevAdapters } from './playback/createPlaybackDevAdapters';
 import { createScanDevAdapters } from './scan/createScanDevAdapters';
 import { createSourcesDevAdapters } from './sources/createSourcesDevAdapters';
+import { createSystemDevAdapters } from './system/createSystemDevAdapters';
 import { createUploadDevAdapters } from './upload/createUploadDevAdapters';
 
 /**
@@ -16,4 +17,5 @@ export const DEV_ADAPTER_FACTORIES = [
   createPlaybackDevAdapters,
   createNearbyDevAdapters,
   createSourcesDevAdapters,
+  createSystemDevAdapters,
 ];

@@ -3,6 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
 
+/** How much of the previous pill stays visible. */
+const PEEK_WIDTH = 32;
+
 /**
  * A scrolling row of mutually exclusive pills. `inset` pads the ends of a full-bleed row.
  * @param {{ label: string, options: { value: any, label: string }[], value: any, onChange: (value: any) => void, leading?: import('react').ReactNode, inset?: number }} props
@@ -13,7 +16,7 @@ export function PillToggles({ label, options, value, onChange, leading, inset = 
 
   // A pill that starts selected, such as a late season, can lie beyond the edge.
   function revealPill({ nativeEvent: { layout } }) {
-    scrollView.current.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
+    scrollView.current.scrollTo({ x: Math.max(0, layout.x - PEEK_WIDTH), animated: false });
   }
 
   return (

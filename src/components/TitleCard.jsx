@@ -16,6 +16,9 @@ import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Keeps the height of a line that has no text, so that all cards of a row are equally tall. */
+const BLANK_LINE = '\u00A0';
+
 /** The two lines below a card's artwork. */
 export function CardCaption({ name, detail, isDimmed }) {
   return (
@@ -24,7 +27,7 @@ export function CardCaption({ name, detail, isDimmed }) {
         {name}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1}>
-        {detail || ' '}
+        {detail || BLANK_LINE}
       </Text>
     </View>
   );
@@ -105,7 +108,7 @@ export function TitleCardSkeleton({ width, shape = 'poster' }) {
         className="rounded-artwork"
         style={{ height: Math.round(width * (shape === 'poster' ? 3 / 2 : 9 / 16)) }}
       />
-      <CardCaption name={' '} />
+      <CardCaption name={BLANK_LINE} />
       <Skeleton className="absolute bottom-4 h-3 w-2/3" />
     </View>
   );

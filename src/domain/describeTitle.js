@@ -63,3 +63,8 @@ export function getWatchedFraction({ positionSec, durationSec }) {
 export function describeTimeLeft({ positionSec, durationSec }) {
   return positionSec > 0 && durationSec ? formatTimeLeft(durationSec - positionSec) : null;
 }
+
+/** Returns "From iPad" for a position that another device saved, and otherwise null. */
+export function describeResumeOrigin({ isFromOtherDevice, deviceName }) {
+  return isFromOtherDevice ? `From ${deviceName ?? 'another device'}` : null;
+}

@@ -5,6 +5,7 @@ import { nearbyRoutes } from '../screens/nearby/nearbyRoutes';
 import { playerRoutes } from '../screens/player/playerRoutes';
 import { settingsRoutes } from '../screens/settings/settingsRoutes';
 import { sourcesRoutes } from '../screens/sources/sourcesRoutes';
+import { systemRoutes } from '../screens/system/systemRoutes';
 import { uploadRoutes } from '../screens/upload/uploadRoutes';
 import { libraryRoutes } from '../screens/library/libraryRoutes';
 
@@ -27,4 +28,5 @@ export const STACK_ROUTES = [
   ...sourcesRoutes,
   ...accountRoutes,
   ...backupRoutes,
+  ...systemRoutes,
 ];

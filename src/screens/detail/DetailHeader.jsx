@@ -11,7 +11,7 @@ import { ActionSheet, DeleteSheet, FloatingHeader, IconButton, Text, useToast } 
 import { useAction } from '../../hooks/useAction';
 import { usePlayFile } from '../../hooks/usePlayFile';
 import { useServices } from '../../hooks/useServices';
-import { DetailHeaderActions } from './DetailSlots';
+import { CastButton } from './CastButton';
 
 /** Back and the title's menu. Once `isSolid` it also shows the name. */
 export function DetailHeader({ detail, isSolid }) {
@@ -45,7 +45,7 @@ export function DetailHeader({ detail, isSolid }) {
           </Text>
         ) : null}
       </View>
-      <DetailHeaderActions fileId={resume.fileId} variant={variant} />
+      {resume.availability === 'available' ? <CastButton fileId={resume.fileId} variant={variant} /> : null}
       <IconButton
         icon={Ellipsis}
         label="More options"

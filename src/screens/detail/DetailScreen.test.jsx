@@ -75,6 +75,12 @@ describe('a movie', () => {
     expect(getCurrentRoute().name).toBe('Search');
   });
 
+  it('lists the nearby devices to cast it to', async () => {
+    await renderDetail(paths);
+    await press('Cast to a device');
+    expect(await screen.findByText('Play on…')).toBeOnTheScreen();
+  });
+
   it('states its resolution in File info', async () => {
     await renderDetail(paths);
     await press(/^File info/);

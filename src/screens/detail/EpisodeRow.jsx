@@ -15,7 +15,7 @@ import { describeTimeLeft, getWatchedFraction, UNAVAILABLE_LABELS } from '../../
 import { formatDuration, joinDetails } from '../../domain/format';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlayFile } from '../../hooks/usePlayFile';
-import { EpisodeActions } from './DetailSlots';
+import { EpisodeDownloadButton } from '../downloads/EpisodeDownloadButton';
 
 /** Episodes without a still show different crops of the series' backdrop. */
 const CROP_ORIGINS = ['50% 75%', '20% 45%', '50% 25%', '80% 60%', '35% 90%'];
@@ -93,7 +93,7 @@ export function EpisodeRow({ detail, episode, onOpenSheet }) {
           ) : null}
         </View>
       </Touchable>
-      <EpisodeActions episode={episode} />
+      <EpisodeDownloadButton episode={episode} />
       <IconButton icon={EllipsisVertical} label={`Options for ${name}`} variant="plain" onPress={openMenu} />
     </View>
   );

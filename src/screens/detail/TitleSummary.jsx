@@ -6,11 +6,11 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 
 import { Artwork, Banner, LabelledAction, Text, TitleBadges, TitlePlayButton } from '../../components';
-import { describeTitle } from '../../domain/describeTitle';
+import { describeResumeOrigin, describeTitle } from '../../domain/describeTitle';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
-import { TitleActions } from './DetailSlots';
+import { DownloadAction } from '../downloads/DownloadAction';
 
 const MAX_DISPLAY_WORD_LENGTH = 11;
 const MAX_DISPLAY_NAME_LENGTH = 22;
@@ -51,7 +51,7 @@ function ActionRow({ detail }) {
         isActive={isSeen}
         onPress={toggleSeen.run}
       />
-      <TitleActions detail={detail} />
+      <DownloadAction detail={detail} />
       <LabelledAction
         icon={WandSparkles}
         label="Fix match"
@@ -66,7 +66,7 @@ export function TitleSummary({ detail }) {
   const { width, isTablet } = useLayout();
   const isNarrow = width < 360;
   const phonePosterWidth = isNarrow ? 80 : 96;
-  const { resume } = detail;
+  const origin = describeResumeOrigin(detail.resume);
   return (
     <View className="gap-3">
       <View className="mb-1 flex-row items-end gap-4">
@@ -96,9 +96,9 @@ export function TitleSummary({ detail }) {
         </View>
       </View>
       <TitlePlayButton title={detail} />
-      {resume.isFromOtherDevice ? (
+      {origin ? (
         <Text variant="caption" color="muted" className="text-center">
-          Where you stopped on {resume.deviceName ?? 'another device'}
+          {origin}
         </Text>
       ) : null}
       <ActionRow detail={detail} />

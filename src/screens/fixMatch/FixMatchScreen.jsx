@@ -32,6 +32,7 @@ function getInitialSearchText({ matchState, kind, name, files }) {
 
 function FixMatch({ detail, fileId, isSaved, onSaved }) {
   const { fixMatch } = useServices();
+  const showToast = useToast();
   const file = detail.files.length === 1 ? detail.files[0] : detail.files.find(({ id }) => id === fileId);
   const [mode, setMode] = useState(fileId || !fixMatch.canSearchOnline ? 'edit' : 'search');
   const [searchText, setSearchText] = useState(() => getInitialSearchText(detail));
@@ -47,6 +48,7 @@ function FixMatch({ detail, fileId, isSaved, onSaved }) {
   function submit() {
     setHasSubmitted(true);
     if (edit) save.run();
+    else showToast('Not saved. Check the marked fields.', { tone: 'danger' });
   }
 
   return (

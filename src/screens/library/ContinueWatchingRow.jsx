@@ -21,6 +21,7 @@ import {
 } from '../../components';
 import {
   describeEpisode,
+  describeResumeOrigin,
   describeTimeLeft,
   getWatchedFraction,
   UNAVAILABLE_LABELS,
@@ -34,7 +35,7 @@ function ResumeCard({ title, onOpenMenu }) {
   const playFile = usePlayFile();
   const { resume } = title;
   const detail = joinDetails(describeEpisode(resume), describeTimeLeft(resume) ?? 'Up next');
-  const origin = resume.isFromOtherDevice && `From ${resume.deviceName ?? 'another device'}`;
+  const origin = describeResumeOrigin(resume);
   return (
     <View style={{ width: ROW_CARD_WIDTHS.wide }}>
       <Touchable

@@ -10,9 +10,9 @@ import { ScrollView, View } from 'react-native';
 import { AccentGlow, Icon, IconTile, Logo, Text, Touchable } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { ReconnectBanner } from '../sources/ReconnectBanner';
 import { AddVideosSheet } from './AddVideosSheet';
 import { EmptyLibraryIllustration } from './EmptyLibraryIllustration';
-import { LibraryBanners } from './LibrarySlots';
 
 function AddOption({ icon, tint, title, subtitle, isPrimary, onPress }) {
   return (
@@ -59,7 +59,7 @@ export function EmptyLibrary() {
           </View>
         )}
         <View className="w-full max-w-[440px] grow justify-center gap-3 self-center">
-          <LibraryBanners />
+          <ReconnectBanner className="mt-4" />
           {height > 640 ? <EmptyLibraryIllustration width={Math.min(340, height * 0.35)} /> : null}
           <View className="gap-2 py-3">
             <Text role="heading" variant="display" className="text-center">

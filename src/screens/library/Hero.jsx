@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Backdrop, IconButton, Text, TitleBadges, TitlePlayButton } from '../../components';
-import { describeTitle } from '../../domain/describeTitle';
+import { describeResumeOrigin, describeTitle } from '../../domain/describeTitle';
+import { joinDetails } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useTitleDetail } from '../../hooks/useLibrary';
@@ -64,21 +66,27 @@ export function Hero({ title, scrollY }) {
   const { contentWidth, pageInset, hasRail, isTablet } = useLayout();
   const insets = useScreenInsets();
   const height = useHeroHeight();
+  // Long names and large text reach further up, and the fade follows them.
+  const [textHeight, setTextHeight] = useState(120);
   const backdropProps = hasRail
     ? { width: contentWidth * 0.8, height: height + 90, fadeHeight: 190, fadeWidth: contentWidth * 0.48 }
-    : { width: contentWidth, height: height - 30, fadeHeight: 210 };
+    : { width: contentWidth, height, fadeHeight: textHeight * 1.5 + 40 };
   return (
     <View
       className="justify-end"
       style={{ minHeight: height, paddingHorizontal: pageInset, paddingTop: insets.top + 60 }}
     >
       <Backdrop title={title} scrollY={scrollY} {...backdropProps} />
-      <View className="gap-1" style={{ maxWidth: hasRail ? Math.max(340, contentWidth * 0.38) : undefined }}>
+      <View
+        onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+        className="gap-1"
+        style={{ maxWidth: hasRail ? Math.max(340, contentWidth * 0.38) : undefined }}
+      >
         <Text role="heading" variant="display" numberOfLines={2}>
           {title.name}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {describeTitle(title)}
+          {joinDetails(describeTitle(title), describeResumeOrigin(title.resume))}
         </Text>
         {isTablet ? (
           <View className="mt-1 gap-1">

@@ -1,4 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import Cast from 'lucide-react-native/icons/cast';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -10,14 +11,16 @@ import { useHome } from '../../hooks/useLibrary';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useScrollPosition } from '../../hooks/useScrollPosition';
 import { ThemeScope } from '../../theme';
+import { CollectionsRow } from '../collections/CollectionsRow';
+import { ReconnectBanner } from '../sources/ReconnectBanner';
 import { AddVideosSheet } from './AddVideosSheet';
 import { ContinueWatchingRow } from './ContinueWatchingRow';
 import { EmptyLibrary } from './EmptyLibrary';
 import { Hero, useHeroHeight } from './Hero';
 import { LibrarySkeleton } from './LibrarySkeleton';
-import { LibraryBanners, LibraryHeaderActions, LibraryRows } from './LibrarySlots';
 
 function LibraryHeader({ isSolid }) {
+  const navigation = useNavigation();
   const { hasRail } = useLayout();
   const [isAdding, setIsAdding] = useState(false);
   const variant = isSolid ? 'raised' : 'overlay';
@@ -26,7 +29,12 @@ function LibraryHeader({ isSolid }) {
       <ThemeScope scheme={isSolid ? undefined : 'dark'} pointerEvents="none" className="flex-1">
         {hasRail ? null : <Logo hasName size={26} color={isSolid ? 'accentText' : 'white'} />}
       </ThemeScope>
-      <LibraryHeaderActions variant={variant} />
+      <IconButton
+        icon={Cast}
+        label="Nearby devices"
+        variant={variant}
+        onPress={() => navigation.navigate('Nearby')}
+      />
       <IconButton icon={Plus} label="Add videos" variant={variant} onPress={() => setIsAdding(true)} />
       <AddVideosSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </FloatingHeader>
@@ -53,7 +61,7 @@ function LibraryHome({ home }) {
       >
         <Hero title={home.hero} scrollY={scrollY} />
         <View className="gap-2" style={{ paddingHorizontal: pageInset }}>
-          <LibraryBanners />
+          <ReconnectBanner className="mt-4" />
         </View>
         <ContinueWatchingRow titles={home.continueWatching.filter(({ id }) => id !== home.hero.id)} />
         <TitleRow heading="Movies" titles={home.movies} onSeeAll={openGrid('movie')} />
@@ -63,7 +71,7 @@ function LibraryHome({ home }) {
           titles={home.watchlist}
           onSeeAll={() => navigation.navigate('Watchlist')}
         />
-        <LibraryRows />
+        <CollectionsRow />
         <TitleRow heading="Other videos" shape="wide" titles={home.videos} onSeeAll={openGrid('video')} />
       </Animated.ScrollView>
     </View>

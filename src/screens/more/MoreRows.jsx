@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { ListGroup, ListRow } from '../../components';
+import { AboutRow } from '../about/AboutRow';
 import { DevicesRow, PrivacyRow } from '../account/AccountRows';
 import { NeedsMatchRow } from './NeedsMatchRow';
 
@@ -26,6 +27,7 @@ export function MoreRows() {
         <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
         <ListRow icon={Archive} tint="blue" title="Backup" onPress={() => navigation.navigate('Backup')} />
         <PrivacyRow />
+        <AboutRow />
       </ListGroup>
     </>
   );
