@@ -8,6 +8,7 @@ import { createNearbyTestAdapters } from './nearby/createNearbyTestAdapters';
 import { createPlaybackTestAdapters } from './playback/createPlaybackTestAdapters';
 import { createScanTestAdapters } from './scan/createScanTestAdapters';
 import { createSourcesTestAdapters } from './sources/createSourcesTestAdapters';
+import { createSystemTestAdapters } from './system/createSystemTestAdapters';
 
 /** Each takes the adapters of those before it. */
 const FEATURE_FACTORIES = [
@@ -17,6 +18,7 @@ const FEATURE_FACTORIES = [
   createNearbyTestAdapters,
   createSourcesTestAdapters,
   createAccountTestAdapters,
+  createSystemTestAdapters,
 ];
 
 /** Returns the adapters of one device with empty storage. `rootDirectory` is the app's private directory. */

@@ -9,6 +9,7 @@ import { createPlaybackServices } from './playback/createPlaybackServices';
 import { createScanServices } from './scan/createScanServices';
 import { createSearchServices } from './search/createSearchServices';
 import { createSourcesServices } from './sources/createSourcesServices';
+import { createSystemServices } from './system/createSystemServices';
 import { createUploadServices } from './upload/createUploadServices';
 
 /** Each takes the adapters and the services of those before it. */
@@ -24,6 +25,7 @@ const FEATURE_FACTORIES = [
   createBackupServices,
   createPlaybackServices,
   createNearbyServices,
+  createSystemServices,
 ];
 
 /**

@@ -1,5 +1,6 @@
 import { Screen } from '../../components';
 import { SyncSection } from '../account/SyncSection';
+import { SystemSearchSection } from '../system/SystemSearchSection';
 import { AppearanceSection } from './AppearanceSection';
 import { LanguageSection } from './LanguageSection';
 import { PlaybackSection } from './PlaybackSection';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
       <LanguageSection />
       <SubtitleStyleSection />
       <SyncSection />
+      <SystemSearchSection />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { DOWNLOADS_MIGRATION } from './004-downloads';
 import { SEARCH_MIGRATION } from './005-search';
 import { PLAYBACK_MIGRATION } from './006-playback';
 import { NEARBY_MIGRATION } from './007-nearby';
+import { SYSTEM_MIGRATION } from './008-system';
 
 /** In order. A released migration is never edited: append another. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   SEARCH_MIGRATION,
   PLAYBACK_MIGRATION,
   NEARBY_MIGRATION,
+  SYSTEM_MIGRATION,
 ];
