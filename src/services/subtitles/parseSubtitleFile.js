@@ -9,8 +9,6 @@ import { stripMarkup } from './stripMarkup';
 
 /** @typedef {{ startSec: number, endSec: number, text: string }} Cue */
 
-/** Without a JIT, chardet takes over a second for the subtitles of a feature film. */
-const DETECTION_SAMPLE_BYTES = 8192;
 /** A wrong code page leaves many characters undecodable; a damaged file leaves a few. */
 const MAX_UNDECODABLE_RATIO = 0.02;
 const ASS_SECTION_PATTERN = /^[ \t]*\[(?:Script Info|Events)\]/im;
@@ -29,16 +27,9 @@ function createEncodingError(fileName, cause) {
   return new AppError('subtitleEncoding', message, { cause });
 }
 
-/** ASCII is the same in every candidate encoding, so the sample includes the first byte that is not. */
-function getDetectionSample(bytes) {
-  const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
-  const startIndex = Math.max(0, Math.min(firstNonAsciiIndex, bytes.length - DETECTION_SAMPLE_BYTES));
-  return bytes.subarray(startIndex, startIndex + DETECTION_SAMPLE_BYTES);
-}
-
 function decodeText(bytes, fileName) {
   try {
-    return legacyHookDecode(bytes, chardet.detect(getDetectionSample(bytes)));
+    return legacyHookDecode(bytes, chardet.detect(bytes));
   } catch (cause) {
     throw createEncodingError(fileName, cause);
   }
