@@ -70,7 +70,7 @@ test('acceptance check 9: Cross-device progress', async ({ app: deviceA, browser
   await push;
   await deviceB.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-  await expect(deviceB.page.getByText(/Preview phone/).first()).toBeVisible();
+  await expect(deviceB.page.getByText(/from Preview phone/i).first()).toBeVisible();
   await getButton(deviceB, /^Resume/).click();
   await waitForPlaybackStatus(deviceB, 'ready');
   await deviceB.page.evaluate(() => window.kinora.services.playback.pause());

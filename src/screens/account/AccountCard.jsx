@@ -11,7 +11,7 @@ import { useEntitlement, useNow, useSession } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { AccentGradient } from './AccentGradient';
 import { AccountAvatar } from './AccountAvatar';
-import { describePlan, getAccountName } from './accountWording';
+import { addLineBreakHint, describePlan, getAccountName } from './accountWording';
 import { useSyncSummary } from './useSyncSummary';
 
 const AVATAR_SIZE = 52;
@@ -53,7 +53,7 @@ function SignedInRow({ account }) {
   return (
     <ListRow
       leading={<AccountAvatar account={account} size={AVATAR_SIZE} />}
-      title={getAccountName(account)}
+      title={addLineBreakHint(getAccountName(account))}
       subtitle={summary.text}
       status={summary.status}
       onPress={() => navigation.navigate('Account')}

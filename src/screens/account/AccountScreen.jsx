@@ -9,7 +9,7 @@ import { ListGroup, ListRow, Screen, Text } from '../../components';
 import { useSession } from '../../hooks/useAccount';
 import { AccountAvatar } from './AccountAvatar';
 import { DevicesRow } from './AccountRows';
-import { getAccountName, PROVIDER_NAMES } from './accountWording';
+import { addLineBreakHint, getAccountName, PROVIDER_NAMES } from './accountWording';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { PlanCard } from './PlanCard';
 import { SignedOutState } from './SignedOutState';
@@ -22,7 +22,7 @@ function Identity({ account }) {
     <View accessible className="flex-row items-center gap-4 px-1">
       <AccountAvatar account={account} size={64} />
       <View className="flex-1">
-        <Text variant="heading">{getAccountName(account)}</Text>
+        <Text variant="heading">{addLineBreakHint(getAccountName(account))}</Text>
         <Text variant="secondary" color="muted">
           Created with {PROVIDER_NAMES[account.provider]}
         </Text>

@@ -42,6 +42,9 @@ export function describeAccountError(error) {
 /** Apple and Google may vouch for no address. */
 export const getAccountName = ({ email, provider }) => email ?? `${PROVIDER_NAMES[provider]} account`;
 
+/** Lets an address that is too long for its line break before the @. */
+export const addLineBreakHint = (name) => name.replace('@', '\u200B@');
+
 /** Formats a time as "17 January". */
 export const formatDay = (time) => format(time, 'd MMMM');
 

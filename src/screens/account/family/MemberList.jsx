@@ -1,10 +1,11 @@
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 
-import { Avatar, Button, ConfirmSheet, ListGroup, ListRow } from '../../../components';
+import { Avatar, ConfirmSheet, IconButton, ListGroup, ListRow } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
-import { describeAccountError, formatDay } from '../accountWording';
+import { addLineBreakHint, describeAccountError, formatDay } from '../accountWording';
 import { InviteSheet } from './InviteSheet';
 
 const getMemberName = ({ email }) => email ?? 'Family member';
@@ -14,11 +15,9 @@ function MemberRow({ member, onRemove }) {
   return (
     <ListRow
       leading={<Avatar name={name[0]} size={40} />}
-      title={name}
+      title={addLineBreakHint(name)}
       subtitle={`Joined ${formatDay(member.joinedAt)}`}
-      trailing={
-        <Button label="Remove" aria-label={`Remove ${name}`} variant="text" size="small" onPress={onRemove} />
-      }
+      trailing={<IconButton icon={CircleMinus} label={`Remove ${name}`} variant="plain" onPress={onRemove} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Avatar, ConfirmSheet, ListGroup, ListRow } from '../../../components';
 import { useEntitlement } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
+import { addLineBreakHint } from '../accountWording';
 
 /** The family that this account has joined. */
 export function Membership({ owner }) {
@@ -17,7 +18,7 @@ export function Membership({ owner }) {
       <ListGroup title="Shared with you">
         <ListRow
           leading={<Avatar name={ownerName[0]} size={40} />}
-          title={ownerName}
+          title={addLineBreakHint(ownerName)}
           subtitle={isActive ? 'Shares Pro with you' : 'Their Pro has ended'}
           status={isActive ? 'success' : 'warning'}
         />

@@ -2,16 +2,25 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { Card, Text } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme, withAlpha } from '../../../theme';
 import { listComparisonRows } from './paywallWording';
 
 const PRO_COLUMN_WIDTH = '31%';
 const MAX_FONT_SCALE = 1.2;
+const MIN_WIDTH_FOR_FULL_SIZE = 350;
 
-function Cell({ className = 'text-center', ...textProps }) {
+function Cell({ className = 'text-center', style, ...textProps }) {
+  const isNarrow = useLayout().width < MIN_WIDTH_FOR_FULL_SIZE;
   return (
-    <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} className={className} {...textProps} />
+    <Text
+      variant="secondary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={className}
+      style={[isNarrow && { fontSize: 12 }, style]}
+      {...textProps}
+    />
   );
 }
 

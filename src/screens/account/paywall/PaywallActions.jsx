@@ -60,7 +60,13 @@ function OfferActions({ state, offer }) {
         {failure ?? <TrialTerms offer={offer} />}
         <Button label={`Start ${offer.trialDays}-day free trial`} {...getPurchaseProps('trial')} />
         {offer.subscription ? (
-          <Button label="Subscribe now" variant="secondary" size="small" {...getPurchaseProps('pro')} />
+          <Button
+            label="Subscribe now"
+            variant="text"
+            className="-my-1.5"
+            size="small"
+            {...getPurchaseProps('pro')}
+          />
         ) : null}
       </>
     );

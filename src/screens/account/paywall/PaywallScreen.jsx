@@ -61,21 +61,12 @@ export function PaywallScreen({ navigation, route }) {
   const { account } = useSession();
   const state = usePaywallState();
   const offer = useOffer();
-  const headlineTop = insets.top + Math.max(48, height * 0.14);
+  const headlineTop = insets.top + Math.max(48, height * 0.125);
   const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
 
   const footer = (
-    <View className={`${COLUMN_CLASS_NAME} pt-3`} style={{ paddingBottom: insets.bottom }}>
-      <View className="gap-2.5">
-        <PaywallActions state={state} offer={offer} />
-      </View>
-      <Button
-        label="Privacy"
-        variant="text"
-        size="small"
-        className="self-center"
-        onPress={() => navigation.navigate('Privacy')}
-      />
+    <View className={`${COLUMN_CLASS_NAME} gap-2.5 pt-3`} style={{ paddingBottom: insets.bottom + 12 }}>
+      <PaywallActions state={state} offer={offer} />
     </View>
   );
 
@@ -85,10 +76,17 @@ export function PaywallScreen({ navigation, route }) {
         {isFocused ? <StatusBar style="light" /> : null}
         <ScrollView tabIndex={0} contentContainerStyle={{ paddingTop: headlineTop }}>
           <PosterWall height={headlineTop + 44} />
-          <View className={`${COLUMN_CLASS_NAME} gap-4 pb-2`}>
+          <View className={`${COLUMN_CLASS_NAME} gap-4`}>
             <Headline feature={feature} />
             <ComparisonTable feature={feature} />
             <PaywallStatus state={state} offer={offer.data} />
+            <Button
+              label="How your data is kept"
+              variant="text"
+              size="small"
+              className="-mt-2 self-center"
+              onPress={() => navigation.navigate('Privacy')}
+            />
           </View>
           {isFooterFixed ? null : footer}
         </ScrollView>
