@@ -2,22 +2,18 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { useLayout } from '../hooks/useLayout';
 import { useTheme, withAlpha } from '../theme';
 import { Artwork } from './Artwork';
 
 const PARALLAX_RATIO = 0.4;
 const FADE_OPACITIES = [0, 0.08, 0.32, 0.66, 0.88, 0.97, 1];
-const TOP_SHADE_COLORS = ['rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 0)'];
 
 /**
  * A title's wide artwork behind the top of a screen. It fades into the page over the last
  * `fadeHeight` points and the first `fadeWidth`, and lags behind `scrollY` if that is passed.
  */
 export function Backdrop({ title, width, height, fadeHeight, fadeWidth, scrollY }) {
-  const { colors, scheme } = useTheme();
-  // Beside a rail the status bar follows the theme, and its dark icons need no shade.
-  const hasTopShade = !useLayout().hasRail || scheme === 'dark';
+  const { colors } = useTheme();
   const parallaxRatio = useReducedMotion() ? 0 : PARALLAX_RATIO;
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, scrollY?.value ?? 0) * parallaxRatio }],
@@ -37,7 +33,6 @@ export function Backdrop({ title, width, height, fadeHeight, fadeWidth, scrollY 
           />
         </Animated.View>
       </View>
-      {hasTopShade ? <LinearGradient colors={TOP_SHADE_COLORS} style={{ height: 140 }} /> : null}
       <LinearGradient
         colors={fadeColors}
         style={{ position: 'absolute', left: 0, right: 0, bottom: -1, height: fadeHeight }}

@@ -2,6 +2,7 @@ import { RevokedSessionNotice } from '../screens/account/RevokedSessionNotice';
 import { ImportResultSheet } from '../screens/import/ImportResultSheet';
 import { NearbyListener } from '../screens/nearby/NearbyListener';
 import { PlaybackHost } from '../screens/player/PlaybackHost';
+import { SystemListener } from './SystemListener';
 
 /** App-wide layers, sheets and listeners, drawn above the root stack. */
 export function AppOverlays() {
@@ -11,6 +12,7 @@ export function AppOverlays() {
       <ImportResultSheet />
       <NearbyListener />
       <RevokedSessionNotice />
+      <SystemListener />
     </>
   );
 }
