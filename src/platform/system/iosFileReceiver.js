@@ -1,0 +1,29 @@
+import { File, Paths } from 'expo-file-system';
+import { getFileName } from '../../domain/paths';
+import { getSystemModule } from './getSystemModule';
+
+const getName = (uri) => decodeURIComponent(getFileName(uri));
+
+/** iOS spells the app's directories with and without `/private`. */
+const removePrivatePrefix = (uri) => uri.replace('file:///private/', 'file:///');
+const isInDocuments = (uri) => removePrivatePrefix(uri).startsWith(removePrivatePrefix(Paths.document.uri));
+
+/** @type {import('./createIncomingFiles').FileReceiver} */
+export const iosFileReceiver = {
+  // The share extension has copied the files. Some are gone if the app was ended while it imported them.
+  describeSharedFiles: (uris) =>
+    uris
+      .filter((uri) => uri.startsWith('file:') && new File(uri).exists)
+      .map((uri) => ({ path: getName(uri), uri, isTemporaryCopy: true })),
+
+  takeOpenedFiles() {
+    const openedFiles = getSystemModule().takeOpenedFiles();
+    return {
+      files: openedFiles
+        // An original in Kinora's folder in Files is scanned where it is, so a copy would only take up space.
+        .filter(({ uri, isInPlace }) => !(isInPlace && isInDocuments(uri)))
+        .map(({ uri, isInPlace }) => ({ path: getName(uri), uri, isTemporaryCopy: !isInPlace })),
+      release: () => openedFiles.forEach(({ uri }) => getSystemModule().releaseOpenedFile(uri)),
+    };
+  },
+};

@@ -1,0 +1,1 @@
+export { createMemorySystemAdapters as createSystemTestAdapters } from '../../dev/system/createMemorySystemAdapters';
