@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Cast from 'lucide-react-native/icons/cast';
 import Database from 'lucide-react-native/icons/database';
 import Film from 'lucide-react-native/icons/film';
@@ -24,6 +25,18 @@ const DEVICE_SECTION = {
       tint: 'pink',
       title: 'Videos, artwork and subtitles',
       text: 'Protected by your device’s own encryption, so set a passcode. Kinora adds none.',
+    },
+    {
+      icon: Search,
+      tint: 'blue',
+      title: 'Your device’s search',
+      text: 'It is given your titles and posters, unless you turn that off in Settings.',
+    },
+    {
+      icon: Archive,
+      tint: 'green',
+      title: 'Backup files',
+      text: 'One that you export is not encrypted. It holds no videos or passwords.',
     },
   ],
 };
