@@ -27,7 +27,7 @@ const WATCHED_FRACTIONS = {
   'Tin Harbor (2019) S01E04.mp4': 1,
   'Tin Harbor (2019) S02E01.mp4': 1,
   'Tin Harbor (2019) S02E02.mp4': 0.55,
-  'Salt Road (2011).mp4': 0.63,
+  'Salt Road (2011).mp4': 0.56,
 };
 
 const LISTED_NAMES = {

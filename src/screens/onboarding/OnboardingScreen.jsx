@@ -11,6 +11,16 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { OnboardingPage } from './OnboardingPage';
 import { getOnboardingPages } from './onboardingPages';
 
+/** Resolves at the next change of routes, which here is the tabs replacing this screen. */
+function waitForNavigationChange() {
+  return new Promise((resolve) => {
+    const unsubscribe = navigationRef.addListener('state', () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 function PageDots({ pageCount, pageIndex }) {
   return (
     <View
@@ -43,9 +53,10 @@ export function OnboardingScreen() {
 
   const finish = useAction(() => settings.update({ hasOnboarded: true }));
   const signIn = useAction(async () => {
+    const tabsShown = waitForNavigationChange();
     await settings.update({ hasOnboarded: true });
-    // The tabs replace this screen in the next render, and Sign in opens above them.
-    requestAnimationFrame(() => navigationRef.navigate('SignIn'));
+    await tabsShown;
+    navigationRef.navigate('SignIn');
   });
 
   function showNextPage() {
