@@ -46,6 +46,11 @@ describe('on iOS', () => {
     expect(listFiles()).toMatchObject([{ isTemporaryCopy: true }]);
   });
 
+  it('treats a file outside Inbox as an original, even if it was not opened in place', () => {
+    system.openedFiles = [{ uri: ORIGINAL_URI, isInPlace: false }];
+    expect(listFiles()).toMatchObject([{ isTemporaryCopy: false }]);
+  });
+
   it('does not copy a video from Kinora’s own folder in Files', () => {
     system.openedFiles = [{ uri: 'file:///private/var/app/Documents/a.mp4', isInPlace: true }];
     expect(listFiles()).toEqual([]);

@@ -22,7 +22,8 @@ export const iosFileReceiver = {
       files: openedFiles
         // An original in Kinora's folder in Files is scanned where it is, so a copy would only take up space.
         .filter(({ uri, isInPlace }) => !(isInPlace && isInDocuments(uri)))
-        .map(({ uri, isInPlace }) => ({ path: getName(uri), uri, isTemporaryCopy: !isInPlace })),
+        // What else lies in Documents is the system's copy in Inbox. A file anywhere else may be an original.
+        .map(({ uri }) => ({ path: getName(uri), uri, isTemporaryCopy: isInDocuments(uri) })),
       release: () => openedFiles.forEach(({ uri }) => getSystemModule().releaseOpenedFile(uri)),
     };
   },

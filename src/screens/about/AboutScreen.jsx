@@ -13,7 +13,7 @@ import { loadLicenses } from './loadLicenses';
 
 /** `name` is that of a component in licenses.json. */
 const CREDITS = [
-  { name: 'libVLC', subtitle: 'Playback, by VideoLAN · LGPL 2.1', icon: Clapperboard, tint: 'orange' },
+  { name: 'libVLC', subtitle: 'Playback, by VideoLAN (LGPL)', icon: Clapperboard, tint: 'orange' },
   { name: 'SQLCipher', subtitle: 'Encryption, by Zetetic', icon: LockKeyhole, tint: 'teal' },
   { name: 'Inter', subtitle: 'Typeface, by Rasmus Andersson', icon: Type, tint: 'blue' },
   { name: 'Lucide', subtitle: 'Icons, by its contributors', icon: Shapes, tint: 'pink' },

@@ -9,7 +9,7 @@ const PROBLEMS = {
   missingTitle: {
     icon: Film,
     title: 'No longer in your library',
-    message: 'This shortcut leads to a title that was deleted or matched again.',
+    message: 'This shortcut’s title was deleted, or its files moved to another title.',
   },
   nothingToResume: {
     icon: CirclePlay,
