@@ -2,6 +2,12 @@ import { expect, test } from '../support/test';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
+const waitUntilPlaying = (page) =>
+  page.waitForFunction(() => {
+    const video = document.querySelector('video');
+    return video?.readyState >= video?.HAVE_FUTURE_DATA && !video.paused;
+  });
+
 test('a video is cast from the Player, controlled, and brought back at its position', async ({
   app,
   page,
@@ -11,6 +17,7 @@ test('a video is cast from the Player, controlled, and brought back at its posit
     async () => (await window.kinora.services.library.getHome()).hero.resume.fileId,
   );
   await app.navigate('Player', { fileId, startSec: 600 });
+  await waitUntilPlaying(page);
   await getButton(page, 'Pause').click();
   await getButton(page, 'Cast').click();
   await getButton(page, 'Cast to Living room TV').click();
@@ -24,6 +31,7 @@ test('a video is cast from the Player, controlled, and brought back at its posit
     .toBeGreaterThanOrEqual(610);
   await getButton(page, 'Play here').click();
 
+  await waitUntilPlaying(page);
   await getButton(page, 'Close player').click();
   await expect(getButton(page, 'Stop casting')).toBeHidden();
   const { startSec } = await page.evaluate((id) => window.kinora.services.library.getPlayable(id), fileId);
@@ -40,7 +48,5 @@ test('a shared library is searched and played', async ({ app, page }) => {
   await page.getByRole('button', { name: /^Play, / }).click();
 
   await expect(getButton(page, 'Close player')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => window.kinora.services.playback.store.getState().status))
-    .toBe('ready');
+  await waitUntilPlaying(page);
 });

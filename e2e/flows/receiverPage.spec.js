@@ -77,7 +77,7 @@ test('closing the page leaves the position saved and the cast ready to play here
 });
 
 test('a browser without the code cannot register', async ({ receiver, request }) => {
-  const response = await request.post(`${receiver.url}/receivers`, {
+  const response = await request.post(`${receiver.origin}/cast/receivers`, {
     data: { name: 'Chrome', mimeTypes: [], canSetVolume: true },
   });
 

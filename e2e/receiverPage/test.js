@@ -11,7 +11,8 @@ import { SAMPLE_DIRECTORY } from '../../test/upload/createSampleServices';
 export { expect };
 
 function createReceiverPageDriver(page, phone) {
-  const url = `${phone.localServer.store.getState().origin}/cast`;
+  const { origin } = phone.localServer.store.getState();
+  const url = `${origin}${phone.browserReceivers.pagePath}`;
   const getCode = () => phone.browserReceivers.codeStore.getState().code;
 
   /** Types the code, and resolves to the device that the phone then lists. */
@@ -25,8 +26,8 @@ function createReceiverPageDriver(page, phone) {
   return {
     page,
     phone,
+    origin,
     url,
-    getCode,
     signIn,
 
     /** Casts a 97-minute clip, and resolves to its file id once the browser plays it. */

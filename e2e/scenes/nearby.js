@@ -47,10 +47,21 @@ function createSwitchScene(name, switchId, text) {
   };
 }
 
+const noneFoundScene = createSwitchScene('nearby-none-found', 'nearbyDropped', 'No devices found');
+
 export const scenes = [
   { name: 'nearby-hub', library: 'empty', open: openHub },
-  createSwitchScene('nearby-searching', 'nearbyDropped', /Looking for devices|No devices found/),
-  createSwitchScene('nearby-none-found', 'nearbyDropped', 'No devices found'),
+  {
+    name: 'nearby-searching',
+    library: 'empty',
+    async open(app) {
+      await noneFoundScene.open(app);
+      // A real search leaves this state after three seconds.
+      await app.page.evaluate(() => window.kinora.services.nearby.store.setState({ status: 'searching' }));
+      await app.page.getByText('Looking for devices').waitFor();
+    },
+  },
+  noneFoundScene,
   createSwitchScene('nearby-wifi-off', 'wifiOff', 'Connect to Wi-Fi'),
   createSwitchScene('nearby-denied', 'nearbyDenied', 'Allow local network access'),
   {

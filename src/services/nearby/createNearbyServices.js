@@ -15,7 +15,7 @@ export function createNearbyServices(context) {
   const { appState, fileSystem, lockScreenControls, extraNearbyTransports, AirPlayPicker } = context;
   const loadCastMedia = createCastMediaLoader(context);
   const peerServices = createPeerServices({ ...context, loadCastMedia });
-  const { pairedDevices, pairing, castReceiver, peerHost } = peerServices;
+  const { pairedDevices, pairing, castReceiver, peerHost, streamingWakeLock } = peerServices;
   const browserReceivers = createBrowserReceivers(context);
 
   const lanTransport = createLanTransport({ ...context, ...peerServices, browserReceivers });
@@ -37,6 +37,9 @@ export function createNearbyServices(context) {
         connectLockScreen({ ...context, casting }),
         keepHostAvailable({ ...context, pairedDevices, peerHost }),
         handOff.watchLocalPlayback(),
+        pairedDevices.store.subscribe(
+          ({ isSharingLibrary }) => isSharingLibrary || streamingWakeLock.release(),
+        ),
         appState.subscribe((isForeground) =>
           isForeground ? casting.refreshStatus() : casting.saveProgress(),
         ),
@@ -49,6 +52,7 @@ export function createNearbyServices(context) {
       await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
       await pairing.closeInvitation();
       await browserReceivers.disable();
+      streamingWakeLock.stop();
     },
   };
 

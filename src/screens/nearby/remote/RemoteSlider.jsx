@@ -36,7 +36,6 @@ export function RemoteSlider({ label, value, valueText, maximum, step, color, on
       aria-valuetext={valueText}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={adjustValue}
-      className="grow"
     >
       <View aria-hidden>
         <Slider

@@ -33,16 +33,18 @@ export function RemoteVolume() {
         variant="plain"
         onPress={() => setPercent(percent - STEP_PERCENT)}
       />
-      <RemoteSlider
-        label="Volume"
-        value={percent}
-        valueText={`${percent}%`}
-        maximum={MAX_PERCENT}
-        step={STEP_PERCENT}
-        color={colors.foreground}
-        onDrag={setDraggedPercent}
-        onCommit={setPercent}
-      />
+      <View className="flex-1">
+        <RemoteSlider
+          label="Volume"
+          value={percent}
+          valueText={`${percent}%`}
+          maximum={MAX_PERCENT}
+          step={STEP_PERCENT}
+          color={colors.foreground}
+          onDrag={setDraggedPercent}
+          onCommit={setPercent}
+        />
+      </View>
       <IconButton
         icon={Volume2}
         label="Volume up"

@@ -39,13 +39,15 @@ export async function countSharedVideos(executor) {
   return (await executor.get(sql, [])).videoCount;
 }
 
+/** One SELECT for each kind lets SQLite merge three runs of the name index instead of sorting every title. */
 export function listSharedTitles(executor, { offset, limit }) {
+  const titlesOfEachKind = ['movie', 'series', 'video']
+    .map((kind) => `SELECT sort_name, row_id FROM titles WHERE is_visible = 1 AND kind = '${kind}'`)
+    .join(' UNION ALL ');
   return titlesTable.selectAll(
     executor,
-    `SELECT ${TITLE_CARD_COLUMNS} FROM titles WHERE row_id IN (
-       SELECT row_id FROM titles WHERE is_visible = 1 AND kind IN ('movie', 'series', 'video')
-       ORDER BY sort_name, row_id LIMIT ? OFFSET ?
-     ) ORDER BY sort_name, row_id`,
+    `SELECT ${TITLE_CARD_COLUMNS} FROM (${titlesOfEachKind} ORDER BY sort_name, row_id LIMIT ? OFFSET ?) AS page
+     JOIN titles USING (row_id) ORDER BY page.sort_name, page.row_id`,
     [limit, offset],
   );
 }

@@ -12,7 +12,8 @@ import { HttpError } from '../../localServer/HttpError';
 import { assertLocalNetworkAccess } from '../assertLocalNetworkAccess';
 import { createReceiverConnection } from './createReceiverConnection';
 
-const RECEIVER_PAGE_PATH = '/cast';
+/** Short, because it is typed by hand. */
+const RECEIVER_PAGE_PATH = '/tv';
 
 const registrationSchema = z.object({
   name: deviceNameSchema,

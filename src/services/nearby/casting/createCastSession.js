@@ -42,7 +42,7 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
     onChange({ status });
   }
 
-  /** Only for a status that the target has reported or accepted.  */
+  /** Only for a status that the target has reported or accepted. */
   function recordProgress(previousState) {
     if (!hasStarted || status.positionSec < minRecordedSec) return;
     minRecordedSec = 0;
@@ -64,10 +64,8 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
   function handleStatus(reported) {
     const previousState = status.state;
     if (!hasStarted && ACTIVE_STATES.includes(reported.state)) markStarted(reported);
-    const state =
-      !hasStarted && reported.state === 'loading' && clock.now() > startDeadlineMs
-        ? 'failed'
-        : reported.state;
+    const hasTimedOut = !hasStarted && reported.state === 'loading' && clock.now() > startDeadlineMs;
+    const state = hasTimedOut ? 'failed' : reported.state;
     const progress = {
       positionSec: selectPosition(reported),
       durationSec: reported.durationSec || status.durationSec,
@@ -121,7 +119,6 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
     const previousStatus = status;
     revision += 1;
     pendingCommandCount += 1;
-
     setStatus(predictCastStatus(status, command));
     try {
       await target.sendCommand(command);

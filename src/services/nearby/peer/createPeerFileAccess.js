@@ -2,7 +2,7 @@ import { AppError } from '../../../domain/AppError';
 import { describeSharedFile } from './describeSharedFile';
 
 /** Decides which files a paired device may read, and serves them. */
-export function createPeerFileAccess({ pairedDevices, loadCastMedia }) {
+export function createPeerFileAccess({ pairedDevices, loadCastMedia, streamingWakeLock }) {
   const grants = new Set();
   /** Streaming asks for one file many times a second, so its description is kept. */
   const lastMediaByDeviceId = new Map();
@@ -14,6 +14,7 @@ export function createPeerFileAccess({ pairedDevices, loadCastMedia }) {
     if (!pairedDevices.store.getState().isSharingLibrary) {
       throw new AppError('notShared', `The file is not shared: fileId=${fileId}`);
     }
+    streamingWakeLock.renew();
     const lastMedia = lastMediaByDeviceId.get(deviceId);
     const media = lastMedia?.fileId === fileId ? lastMedia : await loadCastMedia(fileId);
     lastMediaByDeviceId.set(deviceId, media);

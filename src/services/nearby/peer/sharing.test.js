@@ -110,6 +110,15 @@ describe('streaming', () => {
     ]);
   });
 
+  it('keeps the owner’s screen on until sharing is turned off', async () => {
+    const { tablet, sharedLibrary, fileId } = await startSharing();
+    const isAwake = () => tablet.adapters.keepAwake.activeTags.has('sharing');
+    await sharedLibrary.openStream(fileId);
+    expect(isAwake()).toBe(true);
+    await tablet.pairedDevices.updatePermissions({ isSharingLibrary: false });
+    expect(isAwake()).toBe(false);
+  });
+
   it('closes the loopback listener with the player', async () => {
     const { phone, tabletId, fileId } = await startSharing();
     await phone.sharedPlayback.playVideo(tabletId, fileId);
