@@ -24,8 +24,8 @@ function SearchProgress({ status, deviceCount }) {
   );
 }
 
-/** Moves what is playing, here or on a target, to the device that the viewer picks. */
-export function CastSheet({ isOpen, onClose, onStarted }) {
+/** Starts `fileId` on the device that the viewer picks. Without it, moves what is playing there. */
+export function CastSheet({ fileId, isOpen, onClose, onStarted }) {
   const navigation = useNavigation();
   const { nearby } = useServices();
   const { status, errorCode, devices } = useNearbyDevices(isOpen);
@@ -44,7 +44,12 @@ export function CastSheet({ isOpen, onClose, onStarted }) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} onClosed={handleClosed} title="Continue on…">
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={handleClosed}
+      title={fileId ? 'Play on…' : 'Continue on…'}
+    >
       {status === 'unavailable' ? (
         <NetworkProblem errorCode={errorCode} onRetry={nearby.restartSearch} />
       ) : (
@@ -53,7 +58,8 @@ export function CastSheet({ isOpen, onClose, onStarted }) {
           <CastTargetGroup
             devices={devices}
             pendingRequest={pendingRequest}
-            onSelect={startCast}
+            isForNewVideo={Boolean(fileId)}
+            onSelect={(device) => startCast(device, fileId)}
             onAddComputer={addComputer}
           />
           <SearchProgress status={status} deviceCount={devices.length} />

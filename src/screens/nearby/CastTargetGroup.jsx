@@ -88,11 +88,21 @@ function AirPlayRow({ Picker }) {
   );
 }
 
-/** The devices that can play a video, with the ways to add a computer or an AirPlay screen. */
-export function CastTargetGroup({ title, devices, pendingRequest, onSelect, onAddComputer }) {
+/**
+ * The devices that can play a video, with the ways to add a computer or an AirPlay screen. With `isForNewVideo`
+ * the device of the current cast can be chosen like any other.
+ */
+export function CastTargetGroup({
+  title,
+  devices,
+  isForNewVideo = false,
+  pendingRequest,
+  onSelect,
+  onAddComputer,
+}) {
   const { nearby, playback, browserReceivers } = useServices();
   const isServingPage = useStore(browserReceivers.store, ({ isEnabled }) => isEnabled);
-  const activeDevice = useCast(({ device }) => device);
+  const activeDevice = useCast(({ device }) => (isForNewVideo ? null : device));
   const hasLocalPlayback = useStore(playback.store, ({ playable }) => playable !== null);
   const targets = devices.filter(({ roles }) => roles.includes('castTarget'));
   const isActiveListed = targets.some(({ id }) => id === activeDevice?.id);
@@ -106,7 +116,9 @@ export function CastTargetGroup({ title, devices, pendingRequest, onSelect, onAd
           <TargetRow
             key={device.id}
             device={device}
-            isHandOff={device.protocol === 'kinora' && (hasLocalPlayback || activeDevice !== null)}
+            isHandOff={
+              device.protocol === 'kinora' && !isForNewVideo && (hasLocalPlayback || activeDevice !== null)
+            }
             pendingRequest={pendingRequest}
             onSelect={onSelect}
           />

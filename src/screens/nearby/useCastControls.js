@@ -28,10 +28,10 @@ export function usePlayHere() {
  * rather than shown, because a toast would be hidden behind a sheet.
  */
 export function useStartCast(onStarted) {
-  const { casting, handOff } = useServices();
+  const { handOff } = useServices();
   const { mutate, isPending, variables, error, reset } = useMutation({
     mutationFn: ({ device, fileId }) =>
-      fileId ? casting.castFile(device.id, fileId) : handOff.continueOn(device.id),
+      fileId ? handOff.playOn(device.id, fileId) : handOff.continueOn(device.id),
     onSuccess: () => onStarted(),
   });
   return {

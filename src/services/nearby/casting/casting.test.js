@@ -235,6 +235,15 @@ describe('hand-off', () => {
     expect(phone.playback.store.getState()).toMatchObject({ isPlaying: true, positionSec: 300 });
   });
 
+  it('casts the file that is playing here from its current position, and stops it here', async () => {
+    const { phone, tv } = await startAppWithTv();
+    const { fileId } = await addVideo(phone, 'Low Tide (2021).mp4');
+    await phone.playback.openFile(fileId, { startSec: 300 });
+    await phone.handOff.playOn(tv.id, fileId);
+    await pollCastUntil(phone, isPlaying);
+    expect([tv.state.positionSec, phone.playback.store.getState().status]).toEqual([300, 'idle']);
+  });
+
   it('ends the cast when its file is opened on the phone', async () => {
     const { phone, tv, fileId } = await startCast();
     await phone.playback.openFile(fileId);

@@ -21,6 +21,13 @@ export function createHandOff({ casting, playback }) {
     continueOn: (deviceId) =>
       playback.store.getState().playable ? castLocalPlayback(deviceId) : casting.moveCast(deviceId),
 
+    /** Casts a library file in place of whatever plays here. If it is that same file, it keeps its position. */
+    async playOn(deviceId, fileId) {
+      if (playback.store.getState().playable?.fileId === fileId) return castLocalPlayback(deviceId);
+      await casting.castFile(deviceId, fileId);
+      await playback.close();
+    },
+
     /** Ends the cast and opens the file here. Also works when the target has disappeared. */
     async playHere() {
       const resumePoint = await casting.stopCasting();
