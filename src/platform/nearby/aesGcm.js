@@ -16,6 +16,10 @@ export const aesGcm = {
 
   async open(key, sealed, additionalData) {
     const sealedData = AESSealedData.fromCombined(sealed);
-    return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), { additionalData });
+    const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+    // Android returns the cipher's whole output buffer, whose size is only an upper bound of the plaintext's.
+    return plaintext.subarray(0, sealed.length - sealedData.ivSize - sealedData.tagSize);
   },
 };

@@ -1,5 +1,7 @@
 import { Command, MediaControl, PlaybackState } from 'expo-media-control';
 
+import { backgroundTimers } from './backgroundTimers';
+
 const ACTION_TYPE_BY_COMMAND = {
   [Command.PLAY]: 'play',
   [Command.PAUSE]: 'pause',
@@ -10,7 +12,8 @@ const ACTION_TYPE_BY_COMMAND = {
 };
 
 /**
- * Android's media notification. Its foreground service keeps the app serving while locked.
+ * Android's media notification. Its foreground service keeps the app serving while locked, and background timers
+ * keep it polling the target.
  *
  * @returns {import('../../services/nearby/nearbyAdapters').LockScreenControls}
  */
@@ -30,6 +33,7 @@ export function createMediaNotificationControls() {
         });
         isEnabled = true;
       }
+      await backgroundTimers.start();
       await MediaControl.updateMetadata({
         title: name,
         artist: `Casting to ${deviceName}`,
@@ -43,6 +47,7 @@ export function createMediaNotificationControls() {
     async hide() {
       if (!isEnabled) return;
       isEnabled = false;
+      await backgroundTimers.stop();
       await MediaControl.disableMediaControls();
     },
 

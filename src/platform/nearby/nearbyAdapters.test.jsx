@@ -23,6 +23,7 @@ jest.mock('expo-media-control', () => ({
   PlaybackState: { PLAYING: 2, PAUSED: 3 },
   MediaControl: {
     enableMediaControls: jest.fn(),
+    disableMediaControls: jest.fn(),
     updateMetadata: jest.fn(),
     updatePlaybackState: jest.fn(),
     addListener: jest.fn(),
@@ -107,6 +108,23 @@ describe('UDP', () => {
 });
 
 describe('the media notification', () => {
+  const backgroundTimers = { start: jest.fn(), stop: jest.fn() };
+  globalThis.expo.modules.BackgroundTimers = backgroundTimers;
+
+  it('keeps timers running while it is shown', async () => {
+    await createMediaNotificationControls().show(CONTENT);
+    expect([backgroundTimers.start.mock.calls.length, backgroundTimers.stop.mock.calls.length]).toEqual([
+      1, 0,
+    ]);
+  });
+
+  it('stops the background timers when it is hidden', async () => {
+    const controls = createMediaNotificationControls();
+    await controls.show(CONTENT);
+    await controls.hide();
+    expect(backgroundTimers.stop).toHaveBeenCalledTimes(1);
+  });
+
   it('is enabled once, however often it is updated', async () => {
     const controls = createMediaNotificationControls();
     await controls.show(CONTENT);
