@@ -5,6 +5,7 @@ import { createNearbyAdapters } from './nearby/createNearbyAdapters';
 import { createPlaybackAdapters } from './playback/createPlaybackAdapters';
 import { createScanAdapters } from './scan/createScanAdapters';
 import { createSourcesAdapters } from './sources/createSourcesAdapters';
+import { createSystemAdapters } from './system/createSystemAdapters';
 
 /** Each takes the adapters of those before it. */
 const FEATURE_FACTORIES = [
@@ -15,6 +16,7 @@ const FEATURE_FACTORIES = [
   createSourcesAdapters,
   createPlaybackAdapters,
   createNearbyAdapters,
+  createSystemAdapters,
 ];
 
 /** Returns everything that `createServices` needs on a phone. */

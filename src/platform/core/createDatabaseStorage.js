@@ -25,21 +25,40 @@ async function openEncrypted(directoryUri, keyHex) {
   }
 }
 
+/**
+ * Each statement is prepared once: preparing and finalising are two more round trips to the native thread. A statement
+ * has one cursor, so the caller must not overlap calls, and must pass `run` no statement that returns rows.
+ *
+ * @returns {import('../../services/adapters').DatabaseConnection}
+ */
+function createConnection(database) {
+  const statements = new Map();
+
+  async function executeStatement(sql, parameters) {
+    if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
+    return statements.get(sql).executeAsync(parameters);
+  }
+
+  return {
+    all: async (sql, parameters) => (await executeStatement(sql, parameters)).getAllAsync(),
+    run: async (sql, parameters) => ({ changeCount: (await executeStatement(sql, parameters)).changes }),
+    exec: (sql) => database.execAsync(sql),
+
+    async close() {
+      // Finalising always frees the statement, and then repeats the error of its last execution.
+      await Promise.allSettled([...statements.values()].map((statement) => statement.finalizeAsync()));
+      await database.closeAsync();
+    },
+  };
+}
+
 /** @returns {import('../../services/adapters').DatabaseStorage} */
 export function createDatabaseStorage(rootDirectory) {
   const getDirectory = () => new Directory(rootDirectory, DIRECTORY_NAME);
   return {
     exists: async () => new File(getDirectory(), FILE_NAME).exists,
 
-    async open(keyHex) {
-      const database = await openEncrypted(getDirectory().uri, keyHex);
-      return {
-        all: (sql, parameters) => database.getAllAsync(sql, parameters),
-        run: async (sql, parameters) => ({ changeCount: (await database.runAsync(sql, parameters)).changes }),
-        exec: (sql) => database.execAsync(sql),
-        close: () => database.closeAsync(),
-      };
-    },
+    open: async (keyHex) => createConnection(await openEncrypted(getDirectory().uri, keyHex)),
 
     // Renaming the directory keeps the database together with its write-ahead log.
     async setAside(suffix) {

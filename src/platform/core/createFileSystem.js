@@ -11,11 +11,8 @@ export function getPrivateDirectory() {
     : new Directory(Paths.document, 'Kinora');
 }
 
-/**
- * Opens a handle for one read only. On Android a handle does not retain the descriptor of a `content://` URI, so
- * garbage collection closes one that stays open.
- */
-export function readFileRange(file, offset, length) {
+/** Opens a handle for one read only, so that an idle reader does not block the ejection of a volume. */
+function readFileRange(file, offset, length) {
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = offset;
@@ -39,6 +36,7 @@ function copyFile(source, target, { onProgress, signal }) {
       clearInterval(timer);
       reject(new AppError('cancelled', `The copy was cancelled: uri=${source.uri}`));
     };
+    if (signal?.aborted) return abort();
     signal?.addEventListener('abort', abort);
     source
       .copy(target, { overwrite: true })

@@ -23,11 +23,14 @@ function ExpoVideoSurface({ player, contentFit, width, height }) {
  *
  * @returns {import('../../services/playback/PlayerEngine').PlayerEngine}
  */
-export function createExpoVideoEngine({ supportsPictureInPicture = isPictureInPictureSupported() } = {}) {
+export function createExpoVideoEngine({ supportsPictureInPicture } = {}) {
   return {
     name: 'system',
     capabilities: {
-      pictureInPicture: supportsPictureInPicture,
+      // Android throws if there is no activity, as when the system starts the app for a background task.
+      get pictureInPicture() {
+        return supportsPictureInPicture ?? isPictureInPictureSupported();
+      },
       scrubPreviews: true,
       externalPlayback: Platform.OS === 'ios',
       requestHeaders: true,
