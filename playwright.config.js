@@ -2,7 +2,8 @@ const { execFileSync } = require('node:child_process');
 
 const { defineConfig } = require('@playwright/test');
 
-const BASE_URL = 'http://localhost:8081';
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const BASE_URL = `http://localhost:${APP_PORT}`;
 
 function findChromium() {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
@@ -39,7 +40,7 @@ module.exports = defineConfig({
     },
   ],
   webServer: {
-    command: 'npm run dev:app -- --port 8081',
+    command: `npm run dev:app -- --port ${APP_PORT}`,
     url: `${BASE_URL}/status`,
     reuseExistingServer: true,
     timeout: 120_000,
