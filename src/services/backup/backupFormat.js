@@ -112,6 +112,7 @@ const contentSchema = z.object({
   ),
   collections: z.array(exportedCollectionSchema),
   sources: z.array(sourceBackupSchema),
+  deviceDirectories: z.array(sourceBackupSchema.omit({ id: true, label: true })),
   correctedTitles: z.array(correctedTitleSchema),
 });
 

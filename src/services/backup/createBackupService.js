@@ -24,8 +24,8 @@ function listChangedSettings({ hasOnboarded: _, ...settings }) {
 
 /** One file that holds what the viewer did: no video and no secret. */
 export function createBackupService(context) {
-  const { database, fileSystem, filePicker, fileSharer, clock, changes } = context;
-  const { settings, collections, sources, replica, correctionBackup } = context;
+  const { database, fileSystem, filePicker, fileSharer, importStore, clock, changes } = context;
+  const { settings, collections, sources, replica, correctionBackup, exclusionBackup } = context;
 
   async function createBackup() {
     const content = {
@@ -34,6 +34,7 @@ export function createBackupService(context) {
       listEntries: await listListEntries(database),
       collections: await collections.exportCollections(),
       sources: await sources.exportSources(),
+      deviceDirectories: await exclusionBackup.exportDeviceDirectories(),
       correctedTitles: await correctionBackup.exportTitles(),
     };
     const bytes = await encodeBackup(content, context);
@@ -42,14 +43,14 @@ export function createBackupService(context) {
   }
 
   /** A picked file may allow no ranged reads, so it is read through a copy. */
-  async function readPickedFile({ uri }) {
-    assertBackupSize(await fileSystem.getUriSize(uri));
-    const copyPath = `${EXPORT_DIRECTORY}/picked`;
+  async function readPickedFile(file) {
     try {
-      await fileSystem.copyFromUri(uri, copyPath);
-      return await fileSystem.readFile(copyPath);
-    } finally {
-      await fileSystem.remove(copyPath);
+      const sizeBytes = await fileSystem.getUriSize(file.uri);
+      assertBackupSize(sizeBytes);
+      return await importStore.withPartialCopy({ ...file, sizeBytes }, {}, fileSystem.readFile);
+    } catch (error) {
+      await importStore.discardTemporaryCopy(file);
+      throw error;
     }
   }
 
@@ -71,7 +72,7 @@ export function createBackupService(context) {
     },
 
     /**
-     * Merges a backup: it removes nothing, and newer progress, list changes and edits on this device stay. Each step
+     * Merges a backup: it deletes nothing, and newer progress, list changes and edits on this device stay. Each step
      * is idempotent, so an interrupted restore is completed by repeating it.
      *
      * @param {import('./backupFormat').BackupContent} content
@@ -83,6 +84,7 @@ export function createBackupService(context) {
       changes.emit('library');
       changes.emit('outbox');
       await sources.importSources(content.sources);
+      await exclusionBackup.restoreExclusions([...content.sources, ...content.deviceDirectories]);
       await collections.mergeCollections(content.collections);
     },
 

@@ -80,6 +80,7 @@ export function createCorrectionBackup({ database, fileSystem, crypto, titleLink
         seasonNumber,
         episodeNumbers,
         airDate,
+        ...(isLinkManual && { extraType: null, ownerNameKey: null }),
       });
       await titleLinker.retireTitleIfEmpty(transaction, stored.titleId, titleId);
       leftTitleIds.push(stored.titleId);
@@ -112,6 +113,7 @@ export function createCorrectionBackup({ database, fileSystem, crypto, titleLink
     const titleId = await findOrCreateTitle(transaction, backup);
     const leftTitleIds = await restoreFiles(transaction, titleId, files, storedFiles);
     for (const key of backup.keys) await claimTitleKey(transaction, { ...key, titleId });
+    await titleLinker.ensureListId(transaction, titleId);
     return [
       await restoreMetadata(transaction, titleId, backup),
       ...leftTitleIds.map((id) => ({ titleId: id })),

@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { AppError } from '../../domain/AppError';
+import { getUsableBytes, isDiskFullError } from '../storage/freeSpace';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 
@@ -43,7 +44,8 @@ async function runInTransaction(executor, task) {
  * Creates the one keyed connection and the queue that serialises its statements and transactions. Inside
  * `transaction`, use only the executor that it passes: a call to the database would wait for the transaction.
  */
-export function createDatabase({ databaseStorage, secureStore, crypto, clock, migrations = MIGRATIONS }) {
+export function createDatabase(context) {
+  const { databaseStorage, fileSystem, secureStore, crypto, clock, migrations = MIGRATIONS } = context;
   const enqueue = pLimit(1);
   let connection = null;
   let executor = null;
@@ -86,9 +88,10 @@ export function createDatabase({ databaseStorage, secureStore, crypto, clock, mi
     } catch (error) {
       await closeConnection();
       if (error instanceof AppError) throw error;
-      throw new AppError('databaseUnreadable', `Cannot open the database: ${error.message}`, {
-        cause: error,
-      });
+      // On a full disk SQLite also reports a plain I/O error, when it cannot grow the index of its log.
+      const isDiskFull = isDiskFullError(error) || (await getUsableBytes(fileSystem)) === 0;
+      const code = isDiskFull ? 'insufficientSpace' : 'databaseUnreadable';
+      throw new AppError(code, `Cannot open the database: ${error.message}`, { cause: error });
     }
   }
 
@@ -101,7 +104,7 @@ export function createDatabase({ databaseStorage, secureStore, crypto, clock, mi
   }
 
   return {
-    /** Rejects with `databaseKeyMissing`, `databaseTooNew` or `databaseUnreadable`, and then changes nothing. */
+    /** Rejects with `databaseKeyMissing`, `databaseTooNew`, `databaseUnreadable` or `insufficientSpace`. */
     open: () => enqueue(openConnection),
     close: () => enqueue(closeConnection),
     /** Keeps the database and its key under other names, so that the next `open` creates an empty one. */

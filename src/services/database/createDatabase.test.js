@@ -46,6 +46,13 @@ describe('open', () => {
     );
   });
 
+  it('reports an I/O error on a full disk as a lack of space, not as damage', async () => {
+    const adapters = await createStoredDatabase();
+    jest.spyOn(adapters.databaseStorage, 'open').mockRejectedValue(new Error('disk I/O error'));
+    jest.spyOn(adapters.fileSystem, 'getFreeBytes').mockResolvedValue(0);
+    await expect(createTestDatabase(adapters).open()).rejects.toMatchObject({ code: 'insufficientSpace' });
+  });
+
   it('refuses a database from a later release', async () => {
     const database = createTestDatabase(await createStoredDatabase(), []);
     await expect(database.open()).rejects.toMatchObject({ code: 'databaseTooNew' });

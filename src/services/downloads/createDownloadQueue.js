@@ -9,6 +9,7 @@ import {
   updateDownload,
 } from '../database/repositories/downloadRepository';
 import { listSources } from '../database/repositories/sourceRepository';
+import { isDiskFullError } from '../storage/freeSpace';
 import { createDownloadWorker } from './createDownloadWorker';
 import { DOWNLOADS_DIRECTORY } from './downloadPaths';
 
@@ -19,6 +20,11 @@ const IDLE_STATE = { activeFileId: null, receivedBytes: 0 };
  *   sourceId?: string, waitReason: import('../../domain/downloadRules').WaitReason | null,
  * }} QueueEntry `sourceId` is the source to download from; if none can be used now, `waitReason` says why.
  */
+
+function getErrorCode(error) {
+  if (error instanceof AppError) return error.code;
+  return isDiskFullError(error) ? 'insufficientSpace' : 'writeFailed';
+}
 
 /** Works through the queued downloads, one at a time. `store` holds the one in transfer and its progress. */
 export function createDownloadQueue(context, { onFinished }) {
@@ -62,8 +68,8 @@ export function createDownloadQueue(context, { onFinished }) {
       return true;
     } catch (error) {
       if (signal.aborted) return false;
-      if (!(error instanceof AppError)) console.error(error);
-      const errorCode = error instanceof AppError ? error.code : 'writeFailed';
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'writeFailed') console.error(error);
       if (errorCode === 'authExpired') await sourceAccess.setStatus(entry.sourceId, 'authExpired');
       else await updateDownload(database, entry.id, { state: 'failed', errorCode });
       return false;

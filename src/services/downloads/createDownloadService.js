@@ -1,5 +1,6 @@
 import { runInBackground } from '../backgroundTasks';
 import {
+  deleteDownloadedSubtitles,
   deleteDownloads,
   deleteDownloadRule,
   listDownloadRecords,
@@ -7,13 +8,14 @@ import {
   requeueFailedDownloads,
   setPendingState,
   sumLocalCopies,
+  updateDownload,
 } from '../database/repositories/downloadRepository';
 import { listMediaFiles } from '../database/repositories/mediaFileRepository';
+import { getSpareBytes } from '../storage/freeSpace';
 import { createDownloadNotifier } from './createDownloadNotifier';
 import { createDownloadQueue } from './createDownloadQueue';
 import { createDownloadRules } from './createDownloadRules';
-import { getDownloadPaths } from './downloadPaths';
-import { getSpareBytes } from './transferFile';
+import { DOWNLOADS_DIRECTORY, getDownloadPaths } from './downloadPaths';
 
 /** Failures that can pass, and are retried at launch, on return to the app and when the network changes. */
 const TRANSIENT_ERROR_CODES = ['unreachable', 'insufficientSpace', 'sourcePaused'];
@@ -60,15 +62,32 @@ export function createDownloadService(context) {
     // First, so that a transfer cannot finish after its path was cleared.
     await pauseDownloads(fileIds);
     for (const { id, downloadPath } of await listMediaFiles(database, fileIds)) {
-      if (downloadPath) await catalog.updateFile(id, { downloadPath: null });
+      if (!downloadPath) continue;
+      await catalog.updateFile(id, { downloadPath: null }, (transaction) =>
+        deleteDownloads(transaction, [id]),
+      );
     }
     await deleteDownloads(database, fileIds);
     await queue.reconcileQueue();
     changes.emit('library');
   }
 
+  /** The phone's backup holds the database but no download. Those that are gone wait, paused, for the viewer. */
+  async function pauseMissingDownloads() {
+    const downloads = (await listDownloadRecords(database)).filter(({ state }) => state === 'done');
+    const storedNames = new Set(await fileSystem.listNames(DOWNLOADS_DIRECTORY));
+    for (const { id, fileId } of downloads.filter((download) => !storedNames.has(download.fileId))) {
+      await catalog.updateFile(fileId, { downloadPath: null }, async (transaction) => {
+        await updateDownload(transaction, id, { state: 'paused' });
+        await deleteDownloadedSubtitles(transaction, fileId);
+      });
+      changes.emit('downloads');
+    }
+  }
+
   /** Applies the rules, retries transient failures, and resolves once the queue is worked through. */
   async function refreshQueue() {
+    await pauseMissingDownloads();
     await rules.applyRules();
     await requeueFailedDownloads(database, TRANSIENT_ERROR_CODES);
     await queue.processQueue();

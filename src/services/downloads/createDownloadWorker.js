@@ -69,13 +69,16 @@ export function createDownloadWorker(context) {
   async function downloadFile(download, sourceId, options) {
     const { fileId } = download;
     const { partialPath, videoPath, getSubtitlePath } = getDownloadPaths(download);
+    // A copy that was finished but not recorded is verified again, not fetched again.
+    if ((await fileSystem.getSize(videoPath)) !== null) await fileSystem.move(videoPath, partialPath);
     await copyVideo(download, sourceId, options);
     for (const sidecar of await mediaAccess.listSubtitleFiles(fileId)) {
       if (!sidecar.localPath) await copySubtitle(fileId, sidecar, getSubtitlePath(sidecar.id));
     }
     await fileSystem.move(partialPath, videoPath);
-    await catalog.updateFile(fileId, { downloadPath: videoPath });
-    await updateDownload(database, download.id, { state: 'done' });
+    await catalog.updateFile(fileId, { downloadPath: videoPath }, (transaction) =>
+      updateDownload(transaction, download.id, { state: 'done' }),
+    );
   }
 
   return { downloadFile };

@@ -1,19 +1,11 @@
 import { AppError } from '../../domain/AppError';
-import { RESERVED_BYTES } from '../import/createImportStore';
+import { getSpareBytes } from '../storage/freeSpace';
 
 const MIB = 1024 * 1024;
-/** The most that a pause or a killed app loses. It fits into RESERVED_BYTES while it is stored twice. */
+/** The most that a pause or a killed app loses. It fits into the reserved space while it is stored twice. */
 const SEGMENT_BYTES = 32 * MIB;
 const COPY_BLOCK_BYTES = 4 * MIB;
 const MAX_ATTEMPT_COUNT = 3;
-
-/** Resolves to the free bytes that remain after `sizeBytes`, or rejects with `insufficientSpace`. */
-export async function getSpareBytes(fileSystem, sizeBytes) {
-  const freeBytes = Math.max((await fileSystem.getFreeBytes()) - RESERVED_BYTES, 0);
-  if (sizeBytes <= freeBytes) return freeBytes - sizeBytes;
-  const message = `Not enough space: sizeBytes=${sizeBytes}, freeBytes=${freeBytes}`;
-  throw new AppError('insufficientSpace', message, { sizeBytes, freeBytes });
-}
 
 async function appendFile(fileSystem, fromPath, toPath) {
   const reader = await fileSystem.openReader(fileSystem.getUri(fromPath));

@@ -1,18 +1,17 @@
 import { AppError } from '../../domain/AppError';
 import { getFileType, isNamedAfterVideo, MAX_SIDECAR_BYTES } from '../../domain/fileTypes';
 import { getDirectoryPath, getExtension, getFileName } from '../../domain/paths';
-import { listLocationsInDirectory, listLocationsOfFiles } from '../database/repositories/locationRepository';
-import { findMediaFile, listImportedFiles } from '../database/repositories/mediaFileRepository';
-import {
-  deleteSidecars,
-  listImportedSidecars,
-  listSidecars,
-} from '../database/repositories/sidecarRepository';
+import { listLocationsInDirectory } from '../database/repositories/locationRepository';
+import { findMediaFile } from '../database/repositories/mediaFileRepository';
+import { listSidecars } from '../database/repositories/sidecarRepository';
 import { findTitleHeader } from '../database/repositories/titleRepository';
 import { inspectFile } from '../media/inspectFile';
+import { assertUsableSidecar } from './assertUsableSidecar';
 
 /** Brings one video or sidecar file into the library, whole or not at all. Calls must not overlap. */
-export function createFileImporter({ database, fileSystem, crypto, clock, importStore, catalog }) {
+export function createFileImporter(context) {
+  const { database, fileSystem, crypto, clock, importStore, catalog } = context;
+
   async function inspectCopy(copyPath, path) {
     const reader = await fileSystem.openReader(fileSystem.getUri(copyPath));
     try {
@@ -37,14 +36,15 @@ export function createFileImporter({ database, fileSystem, crypto, clock, import
     const entry = await inspectCopy(partialPath, path);
     const previousPath = (await findMediaFile(database, entry.fileId))?.importPath;
     const importPath = previousPath ?? importStore.getImportPath(`${entry.fileId}.${getExtension(path)}`);
-    await importStore.commit(partialPath, importPath, path);
+    let isNew;
     try {
-      const [{ isNew }] = await catalog.addFiles([{ ...entry, importPath }]);
-      return { ...(await describeFile(entry.fileId)), isNew };
+      await importStore.commit(partialPath, importPath, path);
+      [{ isNew }] = await catalog.addFiles([{ ...entry, importPath }]);
     } catch (error) {
       if (!previousPath) await importStore.remove(importPath);
       throw error;
     }
+    return { ...(await describeFile(entry.fileId)), isNew };
   }
 
   async function addSidecar(localPath, path) {
@@ -63,8 +63,9 @@ export function createFileImporter({ database, fileSystem, crypto, clock, import
 
   async function storeSidecar(partialPath, path) {
     const localPath = importStore.getImportPath(`${crypto.createUuid()}.${getExtension(path)}`);
-    await importStore.commit(partialPath, localPath, path);
+    await assertUsableSidecar(context, getFileType(path), partialPath);
     try {
+      await importStore.commit(partialPath, localPath, path);
       await addSidecar(localPath, path);
     } catch (error) {
       await importStore.remove(localPath);
@@ -83,14 +84,10 @@ export function createFileImporter({ database, fileSystem, crypto, clock, import
     }
   }
 
-  async function adoptCopy(importPath) {
-    const path = await importStore.readLabel(importPath);
-    if (!path) return importStore.remove(importPath);
-    if (getFileType(path) !== 'video') return addSidecar(importPath, path);
-    return catalog.addFiles([{ ...(await inspectCopy(importPath, path)), importPath }]);
-  }
-
   return {
+    inspectCopy,
+    addSidecar,
+
     /** Resolves to `{ type, fileId, titleId, titleName, isNew }`; the ids are null for a sidecar that has no video yet. */
     async importFile(file, { onProgress, signal }) {
       const type = getFileType(file.path);
@@ -111,33 +108,6 @@ export function createFileImporter({ database, fileSystem, crypto, clock, import
         storeCopy(partialPath, file.path),
       );
       return { type, ...result };
-    },
-
-    /**
-     * Makes the database and the stored copies agree again: after a crash, a reset of the database, or a restore
-     * of the phone, whose backup holds no media.
-     */
-    async reconcile() {
-      const storedPaths = new Set(await importStore.sweep());
-      const files = await listImportedFiles(database);
-      const missingFileIds = files
-        .filter(({ importPath }) => !storedPaths.has(importPath))
-        .map(({ id }) => id);
-      if (missingFileIds.length > 0) {
-        const locations = await listLocationsOfFiles(database, missingFileIds);
-        await catalog.removeLocations(
-          locations.filter(({ sourceId }) => sourceId === null).map(({ id }) => id),
-        );
-      }
-      const sidecars = await listImportedSidecars(database);
-      await deleteSidecars(
-        database,
-        sidecars.filter(({ localPath }) => !storedPaths.has(localPath)).map(({ id }) => id),
-      );
-
-      for (const { importPath } of files) storedPaths.delete(importPath);
-      for (const { localPath } of sidecars) storedPaths.delete(localPath);
-      for (const importPath of storedPaths) await adoptCopy(importPath);
     },
   };
 }

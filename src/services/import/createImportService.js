@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import { planImport } from '../../domain/library/planImport';
 import { runInBackground } from '../backgroundTasks';
+import { isDiskFullError } from '../storage/freeSpace';
 
 /**
  * @typedef {object} ImportResult
@@ -10,7 +11,7 @@ import { runInBackground } from '../backgroundTasks';
  *   `type` is `video`, `subtitle`, `nfo` or `image`. `isNew` is false for a video that the library already had.
  * @property {{ path: string, code: string, details: object }[]} failed `code` is `unsupportedType`,
  *   `unsupportedContainer`, `damagedMedia`, `insufficientSpace` (`sizeBytes`, `freeBytes`), `fileTooLarge`
- *   (`maxBytes`), `permissionDenied`, `systemFile`, `sample` or `copyFailed`.
+ *   (`maxBytes`), `invalidNfo`, `damagedImage`, `permissionDenied`, `systemFile`, `sample` or `copyFailed`.
  * @property {boolean} isCancelled
  * @property {string | null} errorCode Set if the picker failed: `permissionDenied` or `pickerFailed`.
  */
@@ -21,31 +22,20 @@ import { runInBackground } from '../backgroundTasks';
  * @property {ImportResult | null} result The last result, until it is dismissed.
  */
 
-const DISK_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space/i;
-
 function describeFailure(path, error) {
   if (error instanceof AppError) return { path, code: error.code, details: error.details };
   return {
     path,
-    code: DISK_FULL_PATTERN.test(error.message) ? 'insufficientSpace' : 'copyFailed',
+    code: isDiskFullError(error) ? 'insufficientSpace' : 'copyFailed',
     details: {},
   };
 }
 
 /** The one import path for picked, shared and uploaded files. `store` holds the `ImportState`. */
-export function createImportService({ fileImporter, filePicker, fileSystem, crypto, keepAwake }) {
+export function createImportService({ fileImporter, importReconciler, importStore, filePicker, keepAwake }) {
   const store = createStore(() => ({ progress: null, result: null }));
   const enqueue = pLimit(1);
   let abortController = null;
-
-  /** A temporary copy that was refused would otherwise take up space until the system clears its cache. */
-  async function discardTemporaryCopy({ uri, isTemporaryCopy }) {
-    if (!isTemporaryCopy) return;
-    const discardedPath = `partial/imports/${crypto.createUuid()}`;
-    // The move fails if the importer has already taken the copy.
-    await fileSystem.moveFromUri(uri, discardedPath).catch(() => {});
-    await fileSystem.remove(discardedPath);
-  }
 
   /**
    * Imports the files one by one. A file that fails does not stop the others.
@@ -74,7 +64,7 @@ export function createImportService({ fileImporter, filePicker, fileSystem, cryp
           ...(await enqueue(() => fileImporter.importFile(file, { signal, onProgress: reportProgress }))),
         });
       } catch (error) {
-        await discardTemporaryCopy(file);
+        await importStore.discardTemporaryCopy(file);
         if (signal?.aborted) result.isCancelled = true;
         else result.failed.push(describeFailure(path, error));
       }
@@ -124,10 +114,10 @@ export function createImportService({ fileImporter, filePicker, fileSystem, cryp
     dismissResult: () => store.setState({ result: null }),
 
     /** Removes what an interrupted import left, and adopts whole copies that the database lacks. */
-    reconcile: () => enqueue(fileImporter.reconcile),
+    reconcile: () => enqueue(importReconciler.reconcile),
 
     start() {
-      runInBackground(enqueue(fileImporter.reconcile));
+      runInBackground(enqueue(importReconciler.reconcile));
     },
   };
 }

@@ -18,6 +18,7 @@ import {
 } from '../database/repositories/mediaFileRepository';
 import { queueLookups } from '../database/repositories/metadataRepository';
 import { deleteSidecars, insertSidecar, listSidecars } from '../database/repositories/sidecarRepository';
+import { listTitleIdsOfPickedSubtitle } from '../media/subtitleSidecars';
 
 /**
  * @typedef {object} CatalogEntry
@@ -31,10 +32,10 @@ import { deleteSidecars, insertSidecar, listSidecars } from '../database/reposit
  */
 
 const isSameSidecar = (left, right) =>
-  left.name === right.name && left.sizeBytes === right.sizeBytes && left.modifiedAt === right.modifiedAt;
+  ['name', 'sizeBytes', 'modifiedAt', 'localPath'].every((field) => (left[field] ?? null) === right[field]);
 
 /** The one way by which files enter and leave the library. Each call is one transaction. */
-export function createCatalog({ database, fileSystem, fileLinker, titleSummaries, changes }) {
+export function createCatalog({ database, importStore, fileLinker, titleSummaries, changes }) {
   /** Runs `task`, which adds the ids of the files whose locations it changed to the set that it is given. */
   async function changeLocations(task) {
     const result = await database.transaction(async (transaction) => {
@@ -121,9 +122,14 @@ export function createCatalog({ database, fileSystem, fileLinker, titleSummaries
       });
     },
 
-    /** Sets columns of a file that say nothing about its link, such as `downloadPath` and `framePath`. */
-    async updateFile(fileId, patch) {
+    /**
+     * Sets columns of a file that say nothing about its link, such as `downloadPath` and `framePath`.
+     *
+     * @param {(transaction: object) => Promise<unknown>} [writeRelatedRows] Commits together with the patch.
+     */
+    async updateFile(fileId, patch, writeRelatedRows) {
       await database.transaction(async (transaction) => {
+        await writeRelatedRows?.(transaction);
         await updateMediaFile(transaction, fileId, patch);
         await updateFilePresence(transaction, [fileId]);
         await titleSummaries.refreshCatalog(transaction, await listTitleIdsOfFiles(transaction, [fileId]));
@@ -165,10 +171,14 @@ export function createCatalog({ database, fileSystem, fileLinker, titleSummaries
           sourceId,
           getVideoDirectoryPath(directoryPath),
         );
+        for (const { name } of sourceId === null && directoryPath === '' ? added : []) {
+          if (getFileType(name) === 'subtitle')
+            titleIds.push(...(await listTitleIdsOfPickedSubtitle(transaction, name)));
+        }
         await titleSummaries.refreshCatalog(transaction, titleIds);
         await queueLookups(transaction, titleIds, 'local');
       });
-      for (const { localPath } of removed) if (localPath) await fileSystem.remove(localPath);
+      for (const { localPath } of removed) if (localPath) await importStore.remove(localPath);
       changes.emit('library');
       changes.emit('lookups');
     },

@@ -1,8 +1,10 @@
 import { getFilePlacement, getPathIdentity, isAmbiguousName } from '../../domain/library/identity';
+import { listPredecessors } from '../../domain/library/predecessors';
 import { parseMediaPath } from '../../domain/naming/parseMediaPath';
 import {
   findMediaFile,
   insertMediaFile,
+  listMediaFilesOfTitle,
   updateMediaFile,
 } from '../database/repositories/mediaFileRepository';
 import { loadMetadataLayers } from '../database/repositories/metadataRepository';
@@ -23,8 +25,15 @@ function getMediaColumns(media) {
   };
 }
 
-function getLinkColumns({ titleId, isLinkManual, seasonNumber, episodeNumbers, airDate }) {
-  return { titleId, isLinkManual, seasonNumber, episodeNumbers, airDate };
+function getLinkColumns(file) {
+  const { titleId, isLinkManual, seasonNumber, episodeNumbers, airDate, extraType, ownerNameKey } = file;
+  return { titleId, isLinkManual, seasonNumber, episodeNumbers, airDate, extraType, ownerNameKey };
+}
+
+async function updateWithPredecessors(transaction, file, patch) {
+  const titleFiles = await listMediaFilesOfTitle(transaction, file.titleId);
+  const predecessors = listPredecessors(file, titleFiles).filter(({ isLinkManual }) => !isLinkManual);
+  for (const { id } of [file, ...predecessors]) await updateMediaFile(transaction, id, patch);
 }
 
 /** Decides which title and episode a file is. Every function runs in the caller's transaction. */
@@ -75,15 +84,18 @@ export function createFileLinker({ titleLinker, clock }) {
         (field) => identity[field] === previousIdentity[field],
       );
       const { manual } = await loadMetadataLayers(transaction, file.titleId);
-      if (isSameName || manual) {
+      if (isSameName || manual?.name) {
         const isSameKind = (await findTitleHeader(transaction, file.titleId)).kind === identity.kind;
-        await updateMediaFile(transaction, file.id, { path, ...(isSameKind && getFilePlacement(parsed)) });
+        await updateWithPredecessors(transaction, file, {
+          path,
+          ...(isSameKind && getFilePlacement(parsed)),
+        });
         if (isSameKind) await titleLinker.addName(transaction, file.titleId, identity);
         return file.titleId;
       }
 
       const titleId = await resolveTitle(transaction, path, parsed, file);
-      await updateMediaFile(transaction, file.id, { path, titleId, ...getFilePlacement(parsed) });
+      await updateWithPredecessors(transaction, file, { path, titleId, ...getFilePlacement(parsed) });
       await titleLinker.retireTitleIfEmpty(transaction, file.titleId, titleId);
       return titleId;
     },

@@ -2,6 +2,7 @@ import { createChanges } from '../createChanges';
 import { createConnectivity } from '../createConnectivity';
 import { createDatabase } from '../database/createDatabase';
 import { createFileImporter } from '../import/createFileImporter';
+import { createImportReconciler } from '../import/createImportReconciler';
 import { createImportService } from '../import/createImportService';
 import { createImportStore } from '../import/createImportStore';
 import { createMediaAccess } from '../media/createMediaAccess';
@@ -32,9 +33,11 @@ export function createLibraryServices(adapters) {
   const importStore = createImportStore(base);
   const catalog = createCatalog({
     ...base,
+    importStore,
     titleSummaries,
     fileLinker: createFileLinker({ ...base, titleLinker }),
   });
+  const fileImporter = createFileImporter({ ...base, importStore, catalog });
 
   return {
     changes,
@@ -45,12 +48,15 @@ export function createLibraryServices(adapters) {
     titleSummaries,
     titleCards,
     titleLinker,
+    importStore,
     catalog,
     mediaAccess: createMediaAccess({ ...base, sourceAccess }),
     viewing: createViewingService({ ...base, titleSummaries }),
     importer: createImportService({
       ...base,
-      fileImporter: createFileImporter({ ...base, importStore, catalog }),
+      importStore,
+      fileImporter,
+      importReconciler: createImportReconciler({ ...base, importStore, catalog, fileImporter }),
     }),
     library: {
       ...createTitleLists({ database, titleCards }),

@@ -1,4 +1,5 @@
 import { deriveNameItemId, findTitleIdByKeys, isVersionOf } from '../../domain/library/identity';
+import { isStoredArtwork } from '../../domain/library/metadataLayers';
 import { getSortName } from '../../domain/naming/getSortName';
 import { listMediaFilesOfTitle, moveMediaFiles } from '../database/repositories/mediaFileRepository';
 import {
@@ -14,8 +15,10 @@ import {
 } from '../database/repositories/titleKeyRepository';
 import {
   deleteTitle,
+  findTitle,
   findTitleHeader,
   insertTitle,
+  moveTitlePreferences,
   updateTitle,
 } from '../database/repositories/titleRepository';
 
@@ -24,6 +27,12 @@ export function createTitleLinker({ crypto, metadataProvider }) {
   function claimNameKey(transaction, titleId, identity) {
     const { kind, nameKey, year } = identity;
     return claimTitleKey(transaction, { itemId: deriveNameItemId(identity), titleId, kind, nameKey, year });
+  }
+
+  /** A title without a key could be on no list. If other titles hold all that it derives, it uses its own id. */
+  async function ensureListId(transaction, titleId) {
+    if ((await listKeysOfTitle(transaction, titleId)).length > 0) return;
+    await claimTitleKey(transaction, { itemId: titleId, titleId, kind: 'title' });
   }
 
   /** A title whose name is taken or says nothing is on lists under the id of its file. */
@@ -45,6 +54,7 @@ export function createTitleLinker({ crypto, metadataProvider }) {
     const hasNameKey = nameKey !== '' && (await claimNameKey(transaction, id, identity)).changeCount > 0;
     if (!hasNameKey || (kind === 'movie' && year === null)) {
       await claimTitleKey(transaction, { itemId: fileId, titleId: id, kind: 'file' });
+      await ensureListId(transaction, id);
     }
     if (isSearchable) await queueLookups(transaction, [id], 'provider');
     return id;
@@ -67,8 +77,22 @@ export function createTitleLinker({ crypto, metadataProvider }) {
       : findTitleIdByKeys(identity, await listKeysByName(transaction, identity));
   }
 
+  /** Gives the poster that the viewer picked for one title to another that has none. */
+  async function movePickedPoster(transaction, fromTitleId, toTitleId) {
+    const poster = (await loadMetadataLayers(transaction, fromTitleId)).manual?.poster;
+    if (!isStoredArtwork(poster) || (await findTitle(transaction, toTitleId)).poster) return;
+    const { manual } = await loadMetadataLayers(transaction, toTitleId);
+    await saveMetadataLayer(transaction, {
+      titleId: toTitleId,
+      origin: 'manual',
+      metadata: { ...manual, poster },
+    });
+    await updateTitle(transaction, toTitleId, { poster });
+  }
+
   return {
     addName,
+    ensureListId,
     findTitleId,
 
     /**
@@ -91,7 +115,7 @@ export function createTitleLinker({ crypto, metadataProvider }) {
       return titleId;
     },
 
-    /** Moves the files and list ids of one title to another, and its manual metadata unless the other has its own. */
+    /** Moves the files and list ids of one title to another, and what the viewer set unless the other has its own. */
     async mergeTitles(transaction, fromTitleId, toTitleId) {
       const { manual } = await loadMetadataLayers(transaction, fromTitleId);
       if (manual && !(await loadMetadataLayers(transaction, toTitleId)).manual) {
@@ -99,14 +123,17 @@ export function createTitleLinker({ crypto, metadataProvider }) {
       }
       await moveMediaFiles(transaction, fromTitleId, toTitleId);
       await moveTitleKeys(transaction, fromTitleId, toTitleId);
+      await moveTitlePreferences(transaction, fromTitleId, toTitleId);
       await deleteTitle(transaction, fromTitleId);
       await queueLookups(transaction, [toTitleId], 'local');
     },
 
-    /** Ends a title whose last file moved to `toTitleId`. Its list ids follow the file, but not its match. */
+    /** Ends a title whose last file moved to `toTitleId`. Its list ids and preferences follow the file, but not its match. */
     async retireTitleIfEmpty(transaction, titleId, toTitleId) {
       if (titleId === toTitleId || (await listMediaFilesOfTitle(transaction, titleId)).length > 0) return;
       const keys = await listKeysOfTitle(transaction, titleId);
+      await moveTitlePreferences(transaction, titleId, toTitleId);
+      await movePickedPoster(transaction, titleId, toTitleId);
       await deleteTitle(transaction, titleId);
       for (const key of keys.filter(({ kind }) => kind !== 'provider')) {
         await claimTitleKey(transaction, { ...key, titleId: toTitleId });

@@ -1,12 +1,12 @@
 import { AppError } from '../../domain/AppError';
 import { compareAvailability, getSourceAvailability, hasRouteToSource } from '../../domain/availability';
-import { isNamedAfterVideo, MAX_SIDECAR_BYTES, SUBTITLE_DIRECTORY_NAMES } from '../../domain/fileTypes';
+import { MAX_SIDECAR_BYTES } from '../../domain/fileTypes';
 import { joinPath } from '../../domain/paths';
 import { listDownloadedSubtitles } from '../database/repositories/downloadRepository';
-import { listLocationsInDirectory, listLocationsOfFiles } from '../database/repositories/locationRepository';
+import { listLocationsOfFiles } from '../database/repositories/locationRepository';
 import { findMediaFile } from '../database/repositories/mediaFileRepository';
-import { listSidecars } from '../database/repositories/sidecarRepository';
 import { listSources } from '../database/repositories/sourceRepository';
+import { listSubtitleSidecars } from './subtitleSidecars';
 
 /**
  * Reads a library file from the best place that holds it. Each function rejects with `notFound`, `needsConnection`,
@@ -49,19 +49,6 @@ export function createMediaAccess({ database, fileSystem, sourceAccess, connecti
     throw firstError ?? new AppError('needsConnection', `No location can be reached: fileId=${fileId}`);
   }
 
-  async function listSubtitlesBeside({ sourceId, directoryPath, path }) {
-    const directoryPaths = ['', ...SUBTITLE_DIRECTORY_NAMES].map((name) => joinPath(directoryPath, name));
-    const sidecars = await listSidecars(database, sourceId, directoryPaths);
-    const isOnlyVideo =
-      directoryPath !== '' &&
-      (await listLocationsInDirectory(database, sourceId, directoryPath)).length === 1;
-    const importedSidecars = await listSidecars(database, null, ['']);
-    return [
-      ...sidecars.filter(({ name }) => isOnlyVideo || isNamedAfterVideo(name, path)),
-      ...importedSidecars.filter(({ name }) => isNamedAfterVideo(name, path)),
-    ].filter(({ type }) => type === 'subtitle');
-  }
-
   return {
     /** Resolves to `{ uri, isRemote }` and the other fields of the provider's `StreamUrl`. */
     async resolveStream(fileId) {
@@ -87,10 +74,9 @@ export function createMediaAccess({ database, fileSystem, sourceAccess, connecti
 
     /** @returns {Promise<import('../database/repositories/sidecarRepository').Sidecar[]>} */
     async listSubtitleFiles(fileId) {
-      const locations = await listLocationsOfFiles(database, [fileId]);
       const subtitles = [
         ...(await listDownloadedSubtitles(database, fileId)),
-        ...(await Promise.all(locations.map(listSubtitlesBeside))).flat(),
+        ...(await listSubtitleSidecars(database, [fileId])).map(({ sidecar }) => sidecar),
       ];
       return subtitles.filter(
         ({ name }, index) => subtitles.findIndex((other) => other.name === name) === index,

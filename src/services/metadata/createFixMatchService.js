@@ -1,6 +1,7 @@
 import { AppError } from '../../domain/AppError';
 import { MAX_SIDECAR_BYTES } from '../../domain/fileTypes';
 import { createTitleIdentity, deriveProviderItemId } from '../../domain/library/identity';
+import { getSegmentKey, listPredecessors } from '../../domain/library/predecessors';
 import { titleEditSchema } from '../../domain/library/titleEdit';
 import { getSortName } from '../../domain/naming/getSortName';
 import { getExtension } from '../../domain/paths';
@@ -18,12 +19,19 @@ const LIBRARY_RESULT_COUNT = 20;
  * @typedef {{ providerId?: string, titleId?: string, kind: string, name: string, year: ?number, overview: ?string, posterUri: ?string }} MatchCandidate
  */
 
+function selectWithPredecessors(fileId, titleFiles) {
+  const file = titleFiles.find(({ id }) => id === fileId);
+  if (!file) throw new AppError('notFound', `The title has no such file: fileId=${fileId}`);
+  return [file, ...listPredecessors(file, titleFiles)];
+}
+
 /** The viewer's corrections, which no scan or lookup overrides. Each resolves to the id of the resulting title. */
 export function createFixMatchService(context) {
   const {
     database,
     fileSystem,
     filePicker,
+    importStore,
     crypto,
     metadataProvider,
     metadataWriter,
@@ -54,15 +62,20 @@ export function createFixMatchService(context) {
       (file) => file.seasonNumber === season,
     );
     let nextNumber = episodeNumber ?? Math.max(0, ...seasonFiles.flatMap((file) => file.episodeNumbers)) + 1;
+    const numbersBySegment = new Map();
     for (const file of files) {
       const link = { titleId: title.id, isLinkManual: true, extraType: null, ownerNameKey: null };
       if (title.kind !== 'series')
         Object.assign(link, { seasonNumber: null, episodeNumbers: [], airDate: null });
       else if (file.seasonNumber === null || episodeNumber !== null) {
-        const isSameEpisode = file.episodeNumbers[0] === nextNumber;
+        const segmentKey = getSegmentKey(file);
+        if (!numbersBySegment.has(segmentKey)) {
+          const isSameEpisode = file.episodeNumbers[0] === nextNumber;
+          numbersBySegment.set(segmentKey, isSameEpisode ? file.episodeNumbers : [nextNumber++]);
+        }
         Object.assign(link, {
           seasonNumber: season,
-          episodeNumbers: isSameEpisode ? file.episodeNumbers : [nextNumber++],
+          episodeNumbers: numbersBySegment.get(segmentKey),
           airDate: null,
         });
       }
@@ -106,7 +119,7 @@ export function createFixMatchService(context) {
   async function applyEdit(transaction, { titleId, fileId }, edit) {
     const title = await loadTitle(transaction, titleId);
     const allFiles = await listMediaFilesOfTitle(transaction, titleId);
-    const files = allFiles.filter(({ id }) => !fileId || id === fileId);
+    const files = fileId ? selectWithPredecessors(fileId, allFiles) : allFiles;
     const identity = createTitleIdentity(edit);
     const isSameTitle = ['kind', 'name', 'year'].every((field) => title[field] === edit[field]);
     const targetId = isSameTitle ? titleId : await titleLinker.findTitleId(transaction, identity);
@@ -121,12 +134,8 @@ export function createFixMatchService(context) {
       );
       return moveFiles(transaction, files, title, newTitle, edit);
     }
-    await changeKind(
-      transaction,
-      title,
-      edit.kind,
-      files.length === 1 || title.kind !== edit.kind ? edit : {},
-    );
+    const isOneSegment = new Set(files.map(getSegmentKey)).size === 1;
+    await changeKind(transaction, title, edit.kind, isOneSegment || title.kind !== edit.kind ? edit : {});
     await titleLinker.addName(transaction, titleId, identity);
     await updateTitle(transaction, titleId, { parsedYear: edit.year });
     return [await updateManualLayer(transaction, titleId, { name: edit.name, year: edit.year })];
@@ -191,22 +200,26 @@ export function createFixMatchService(context) {
       return commitCorrection((transaction) => applyEdit(transaction, target, edit));
     },
 
-    /** Resolves to null if the viewer cancels. Rejects with `permissionDenied` or `fileTooLarge`. */
+    /** Resolves to null if the viewer cancels. Rejects with `permissionDenied`, `fileTooLarge` or `insufficientSpace`. */
     async pickPoster(titleId) {
       const image = await filePicker.pickImage();
       if (!image) return null;
       const sizeBytes = await fileSystem.getUriSize(image.uri);
       const maxBytes = MAX_SIDECAR_BYTES.image;
       if (sizeBytes > maxBytes) {
+        await importStore.discardTemporaryCopy(image);
         throw new AppError('fileTooLarge', `Poster too large: sizeBytes=${sizeBytes}, maxBytes=${maxBytes}`, {
           maxBytes,
         });
       }
       const poster = `posters/${crypto.createUuid()}.${getExtension(image.path) || 'jpg'}`;
-      await fileSystem.copyFromUri(image.uri, poster);
-      return commitCorrection(async (transaction) => [
-        await updateManualLayer(transaction, titleId, { poster }),
-      ]);
+      return importStore.withPartialCopy({ ...image, sizeBytes }, {}, (partialPath) =>
+        commitCorrection(async (transaction) => {
+          await loadTitle(transaction, titleId);
+          await fileSystem.move(partialPath, poster);
+          return [await updateManualLayer(transaction, titleId, { poster })];
+        }),
+      );
     },
   };
 }

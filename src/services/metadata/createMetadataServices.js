@@ -1,4 +1,5 @@
 import { createLocalMetadataProvider } from '../localMetadata/createLocalMetadataProvider';
+import { createArtworkSweeper } from './createArtworkSweeper';
 import { createFixMatchService } from './createFixMatchService';
 import { createLookupService } from './createLookupService';
 import { createMetadataWriter } from './createMetadataWriter';
@@ -13,6 +14,7 @@ export function createMetadataServices(context) {
       metadataWriter,
       localMetadataProvider: createLocalMetadataProvider(context),
     }),
+    artworkSweeper: createArtworkSweeper(context),
     fixMatch: createFixMatchService({ ...context, metadataWriter }),
   };
 }

@@ -1,20 +1,10 @@
-import { isNamedAfterVideo, SUBTITLE_DIRECTORY_NAMES } from '../../domain/fileTypes';
 import { groupByKeys } from '../../domain/library/segments';
 import { getSubtitleFileLanguage } from '../../domain/playback/languages';
 import {
   listSearchableFiles,
   listSearchableTitles,
-  listSubtitleCandidates,
 } from '../database/repositories/searchableTitleRepository';
-
-const groupByTitle = (records) => groupByKeys(records, ({ titleId }) => [titleId]);
-
-async function listSubtitleFiles(executor, titleIds) {
-  const candidates = await listSubtitleCandidates(executor, titleIds, ['', ...SUBTITLE_DIRECTORY_NAMES]);
-  return candidates
-    .filter(({ isOnlyVideo, name, videoPath }) => isOnlyVideo || isNamedAfterVideo(name, videoPath))
-    .map(({ titleId, name }) => ({ titleId, language: getSubtitleFileLanguage(name) }));
-}
+import { listSubtitleSidecars } from '../media/subtitleSidecars';
 
 /**
  * Loads the visible titles among `rowIds`.
@@ -24,8 +14,13 @@ async function listSubtitleFiles(executor, titleIds) {
 export async function loadSearchableTitles(executor, rowIds) {
   const titles = await listSearchableTitles(executor, rowIds);
   const titleIds = titles.map(({ id }) => id);
-  const filesByTitle = groupByTitle(await listSearchableFiles(executor, titleIds));
-  const subtitleFilesByTitle = groupByTitle(await listSubtitleFiles(executor, titleIds));
+  const allFiles = await listSearchableFiles(executor, titleIds);
+  const filesByTitle = groupByKeys(allFiles, ({ titleId }) => [titleId]);
+  const sidecars = await listSubtitleSidecars(
+    executor,
+    allFiles.map(({ id }) => id),
+  );
+  const sidecarsByFile = groupByKeys(sidecars, ({ fileId }) => [fileId]);
 
   return titles.map((title) => {
     const files = filesByTitle.get(title.id) ?? [];
@@ -34,7 +29,9 @@ export async function loadSearchableTitles(executor, rowIds) {
       files,
       subtitles: [
         ...files.flatMap(({ subtitleTracks }) => subtitleTracks),
-        ...(subtitleFilesByTitle.get(title.id) ?? []),
+        ...files
+          .flatMap(({ id }) => sidecarsByFile.get(id) ?? [])
+          .map(({ sidecar }) => ({ language: getSubtitleFileLanguage(sidecar.name) })),
       ],
     };
   });

@@ -1,5 +1,5 @@
 import { getStem, joinPath } from '../../domain/paths';
-import { RESERVED_BYTES } from '../import/createImportStore';
+import { getUsableBytes } from '../storage/freeSpace';
 
 const UPLOAD_DIRECTORY = 'partial/uploads';
 
@@ -32,7 +32,7 @@ export function createPartialFiles(fileSystem) {
     getSize,
     remove,
     /** The space that uploads may use. */
-    getFreeBytes: async () => Math.max(0, (await fileSystem.getFreeBytes()) - RESERVED_BYTES),
+    getFreeBytes: () => getUsableBytes(fileSystem),
     getUri: (uploadId) => fileSystem.getUri(getDataPath(uploadId)),
     openAppender: (uploadId) => fileSystem.openAppender(getDataPath(uploadId)),
 

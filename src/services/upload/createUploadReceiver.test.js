@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { restartServices } from '../../../test/createTestServices';
 import { createVideoBytes } from '../../../test/factories/library';
 import { startUploadServer, waitForUpload } from '../../../test/upload/startUploadServer';
-import { RESERVED_BYTES } from '../import/createImportStore';
+import { RESERVED_BYTES } from '../storage/freeSpace';
 
 const MIB = 1024 ** 2;
 const GIB = 1024 ** 3;

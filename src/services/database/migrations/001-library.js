@@ -70,10 +70,11 @@ CREATE TABLE titles (
   cast_members TEXT NOT NULL DEFAULT '[]',
   overview TEXT
 );
-CREATE INDEX titles_by_name ON titles (kind, sort_name) WHERE is_visible = 1;
-CREATE INDEX titles_by_added ON titles (kind, added_at) WHERE is_visible = 1;
-CREATE INDEX titles_by_year ON titles (kind, year) WHERE is_visible = 1;
-CREATE INDEX titles_by_rating ON titles (kind, rating) WHERE is_visible = 1;
+-- row_id is the tie-break of every sort. With watch_state, a filtered page skips rows without reading them.
+CREATE INDEX titles_by_name ON titles (kind, sort_name, row_id, watch_state) WHERE is_visible = 1;
+CREATE INDEX titles_by_added ON titles (kind, added_at, row_id, watch_state) WHERE is_visible = 1;
+CREATE INDEX titles_by_year ON titles (kind, year, row_id, watch_state) WHERE is_visible = 1;
+CREATE INDEX titles_by_rating ON titles (kind, rating, row_id, watch_state) WHERE is_visible = 1;
 CREATE INDEX titles_to_continue ON titles (continue_at) WHERE is_visible = 1 AND continue_at IS NOT NULL;
 CREATE INDEX titles_on_watchlist ON titles (watchlisted_at) WHERE is_visible = 1 AND watchlisted_at IS NOT NULL;
 CREATE INDEX titles_liked ON titles (liked_at) WHERE is_visible = 1 AND liked_at IS NOT NULL;
@@ -109,7 +110,7 @@ END;
 CREATE TABLE title_keys (
   item_id TEXT PRIMARY KEY,
   title_id TEXT NOT NULL REFERENCES titles (id) ON DELETE CASCADE,
-  kind TEXT NOT NULL, -- movie or series for a name; provider; file
+  kind TEXT NOT NULL, -- movie or series for a name; provider; file; title
   name_key TEXT,
   year INTEGER
 ) WITHOUT ROWID;

@@ -82,6 +82,10 @@ export function saveDownloadedSubtitle(executor, { fileId, name, sizeBytes, loca
   return subtitles.insert(executor, { fileId, name, sizeBytes, localPath }, 'REPLACE');
 }
 
+export function deleteDownloadedSubtitles(executor, fileId) {
+  return executor.run('DELETE FROM download_subtitles WHERE file_id = ?', [fileId]);
+}
+
 /** @returns {Promise<import('./sidecarRepository').Sidecar[]>} */
 export function listDownloadedSubtitles(executor, fileId) {
   return subtitles.selectAll(

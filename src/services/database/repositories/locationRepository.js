@@ -39,6 +39,14 @@ export function listLocationsOfFiles(executor, fileIds) {
   );
 }
 
+/** Returns `[{ id, path, localPath }]`, where `localPath` is the app's copy. */
+export function listImportedLocations(executor) {
+  return executor.all(
+    `SELECT file_locations.id, file_locations.path, import_path AS localPath
+     FROM file_locations JOIN media_files ON media_files.id = file_id WHERE source_id IS NULL`,
+  );
+}
+
 export function listLocationsInDirectory(executor, sourceId, directoryPath) {
   return locations.selectAll(
     executor,

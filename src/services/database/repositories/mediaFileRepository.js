@@ -29,11 +29,6 @@ export async function listTitleIdsOfFiles(executor, fileIds) {
   return (await executor.all(sql, [JSON.stringify(fileIds)])).map(({ titleId }) => titleId);
 }
 
-/** Returns `[{ id, importPath }]`. */
-export function listImportedFiles(executor) {
-  return executor.all('SELECT id, import_path AS importPath FROM media_files WHERE import_path IS NOT NULL');
-}
-
 const EXTRA_OWNER_JOIN = `title_keys.name_key = media_files.owner_name_key
   AND coalesce(title_keys.year = media_files.owner_year, 1)`;
 

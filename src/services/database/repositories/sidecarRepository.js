@@ -9,13 +9,12 @@ import { defineTable, JSON_VALUES } from '../defineTable';
  * @property {'subtitle' | 'nfo' | 'image'} type
  * @property {number} sizeBytes
  * @property {number | null} modifiedAt
- * @property {string | null} localPath The imported or downloaded copy.
+ * @property {string | null} localPath The imported copy.
  */
 
 const sidecars = defineTable('sidecar_files');
 
 export const insertSidecar = sidecars.insert;
-export const updateSidecar = sidecars.update;
 
 /** @returns {Promise<Sidecar[]>} */
 export function listSidecars(executor, sourceId, directoryPaths) {

@@ -51,6 +51,16 @@ export function dismissTitle(executor, titleId) {
   return executor.run('UPDATE titles SET dismissed_resume = resume WHERE id = ?', [titleId]);
 }
 
+/** Gives `toTitleId` the download rule and the track languages of `fromTitleId`, unless it has its own. */
+export async function moveTitlePreferences(executor, fromTitleId, toTitleId) {
+  for (const tableName of ['download_rules', 'track_preferences']) {
+    await executor.run(`UPDATE OR IGNORE ${tableName} SET title_id = ? WHERE title_id = ?`, [
+      toTitleId,
+      fromTitleId,
+    ]);
+  }
+}
+
 export function deleteTitle(executor, titleId) {
   return executor.run('DELETE FROM titles WHERE id = ?', [titleId]);
 }
