@@ -22,6 +22,7 @@ function guardListener(listener, isActive) {
  * @param {import('zustand').StoreApi<import('./playbackState').PlaybackState>} options.store
  * @param {import('./PlayerEngine').MediaStream} options.stream
  * @param {() => Promise<object>} [options.openReader] Reads the file for the loopback listener.
+ * @param {() => void} options.onLoad
  * @param {() => void} options.onPositionChange
  * @param {() => void} options.onPause
  * @param {import('./PlayerEngine').PlayerListener['onTracksChange']} options.onTracksChange
@@ -73,6 +74,7 @@ export function createEngineRunner(context, { store, stream, openReader, ...hand
     onLoad({ durationSec }) {
       watchForStall(false);
       store.setState({ status: 'ready', durationSec: durationSec || store.getState().durationSec });
+      handlers.onLoad();
     },
     onProgress(positionSec) {
       if (positionSec === store.getState().positionSec || !seekFilter.acceptsReport(positionSec)) return;

@@ -20,7 +20,7 @@ import { createTrackSelection } from './createTrackSelection';
  * `store`, so nothing of one episode can reach the next.
  *
  * @param {object} context The adapters and services.
- * @param {{ store: object, source: PlaybackSource, onEnd: () => void, onSaveResult: Function }} options
+ * @param {{ store: object, source: PlaybackSource, onEnd: () => void, onSaveResult: (result: { fileId: string, isSaved: boolean }) => void }} options
  */
 export function createFilePlayback(context, { store, source, onEnd, onSaveResult }) {
   const { viewing, sync, clock } = context;
@@ -30,8 +30,9 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
   let isStopped = false;
   let isReplaced = false;
 
-  function recordPosition() {
-    recorder?.recordPosition(store.getState());
+  function movePlayer(positionSec) {
+    store.setState({ positionSec });
+    runner?.seekTo(positionSec);
   }
 
   function release({ isComplete = false } = {}) {
@@ -102,7 +103,8 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
       store,
       stream,
       openReader: source.openReader,
-      onPositionChange: recordPosition,
+      onLoad: tracks.startReadingFiles,
+      onPositionChange: () => recorder?.recordPosition(store.getState()),
       onPause: () => recorder?.flush(),
       onTracksChange: tracks.setEmbeddedTracks,
       onEnd: handleEnd,
@@ -117,9 +119,12 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
     /** Starts at `startSec`, or where the viewer left off. A failure becomes the store's error. */
     start: (startSec) => load(startSec).catch(showThrownError),
     seekTo(positionSec) {
-      store.setState({ positionSec });
-      runner?.seekTo(positionSec);
-      recordPosition();
+      movePlayer(positionSec);
+      recorder?.recordSeek(store.getState());
+    },
+    moveToSavedPosition(positionSec) {
+      movePlayer(positionSec);
+      recorder?.resetPosition(positionSec);
     },
     saveProgress: async () => recorder?.flush(),
     /** Releases the player, and resolves once the progress is saved. */

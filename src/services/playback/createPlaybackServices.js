@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { closeOnDeletion } from './closeOnDeletion';
 import { createPlaybackSession } from './createPlaybackSession';
+import { followOtherDevices } from './followOtherDevices';
 import { watchDeviceEvents } from './watchDeviceEvents';
 
 /** Creates the playback session, and the window and device controls that the Player uses. */
@@ -13,7 +14,11 @@ export function createPlaybackServices(context) {
   const playback = {
     ...session,
     start() {
-      unsubscribeFunctions = [watchDeviceEvents(session, context), closeOnDeletion(session, context)];
+      unsubscribeFunctions = [
+        watchDeviceEvents(session, context),
+        closeOnDeletion(session, context),
+        followOtherDevices(session, context),
+      ];
     },
     async stop() {
       await session.close();

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getEffectiveSpeed, normalizeSpeed } from '../../domain/playback/speeds';
 import { clampPosition, isEndOfMedia } from '../../domain/playback/timeline';
+import { createFailedSaves } from './createFailedSaves';
 import { createFilePlayback } from './createFilePlayback';
 import { createLibrarySource, createStreamSource } from './playbackSources';
 import { IDLE_STATE, INITIAL_FILE_STATE } from './playbackState';
@@ -15,20 +16,8 @@ export function createPlaybackSession(context) {
   const store = createStore(() => ({ ...IDLE_STATE, hasSaveFailed: false }));
   /** @type {ReturnType<typeof createFilePlayback> | null} */
   let current = null;
-  /** The playback whose last save failed. It may have been closed since. */
-  let unsavedPlayback = null;
+  const failedSaves = createFailedSaves((hasSaveFailed) => store.setState({ hasSaveFailed }));
   let pendingStop = Promise.resolve();
-
-  function setUnsavedPlayback(playback) {
-    unsavedPlayback = playback;
-    store.setState({ hasSaveFailed: playback !== null });
-  }
-
-  async function retrySave() {
-    const playback = unsavedPlayback;
-    setUnsavedPlayback(null);
-    await playback?.saveProgress();
-  }
 
   function stopCurrent(options) {
     pendingStop = Promise.all([pendingStop, current?.stop(options)]).then(() => {});
@@ -42,13 +31,14 @@ export function createPlaybackSession(context) {
       store,
       source,
       onEnd: continueAfterEnd,
-      onSaveResult: ({ isSaved }) => setUnsavedPlayback(isSaved ? null : playback),
+      onSaveResult: (result) => failedSaves.recordResult(result, playback.saveProgress),
     });
     current = playback;
     store.setState(({ status, speed }) => ({
       ...INITIAL_FILE_STATE,
       status: 'loading',
       playable: placeholder,
+      positionSec: startSec ?? placeholder?.startSec ?? 0,
       isPlaying: true,
       speed: status === 'idle' ? settings.store.getState().defaultSpeed : speed,
     }));
@@ -93,9 +83,13 @@ export function createPlaybackSession(context) {
     current?.saveProgress();
   }
 
+  function clampToSeekable(positionSec) {
+    return clampPosition(positionSec, store.getState().durationSec - SEEK_END_MARGIN_SEC);
+  }
+
   function seekTo(requestedSec) {
     const { status, playable, durationSec } = store.getState();
-    const positionSec = clampPosition(requestedSec, durationSec - SEEK_END_MARGIN_SEC);
+    const positionSec = clampToSeekable(requestedSec);
     if (status === 'ended' && requestedSec < durationSec) reopenAt(positionSec);
     else if (playable && (status === 'ready' || status === 'loading')) current.seekTo(positionSec);
   }
@@ -131,6 +125,8 @@ export function createPlaybackSession(context) {
     pause,
     togglePlayback: () => (store.getState().isPlaying ? pause() : play()),
     seekTo,
+    /** Like `seekTo`, for a position that another device saved. It is not saved again. */
+    moveToSavedPosition: (positionSec) => current.moveToSavedPosition(clampToSeekable(positionSec)),
     seekBy: (offsetSec) => seekTo(store.getState().positionSec + offsetSec),
     setSpeed: (speed) => updateSpeed({ speed: normalizeSpeed(speed) }),
     setBoosted: (isBoosted) => updateSpeed({ isBoosted }),
@@ -142,7 +138,7 @@ export function createPlaybackSession(context) {
     pickSubtitleFile: async () => current?.tracks.pickSubtitleFile(),
     setSubtitleDelay: async (delaySec) => current?.tracks.setSubtitleDelay(delaySec),
     saveProgress: async () => current?.saveProgress(),
-    retrySave,
+    retrySave: failedSaves.retryAll,
     /** Releases the player, and resolves once the progress is saved. */
     close,
   };

@@ -14,6 +14,9 @@ export function createTrackSelection(context, store) {
   const chosenTracks = { audio: null, subtitle: null };
   const unreadableTrackIds = new Set();
   let isStopped = false;
+  let startReadingFiles;
+  /** Decoding a long subtitle file blocks the JavaScript thread, so it waits until the video is on screen. */
+  const readingAllowed = new Promise((resolve) => (startReadingFiles = resolve));
 
   function updateState(patch) {
     if (!isStopped) store.setState(patch);
@@ -35,6 +38,8 @@ export function createTrackSelection(context, store) {
 
   async function showSubtitleFile(track) {
     const isStillSelected = () => store.getState().subtitleTrackId === track.id;
+    await readingAllowed;
+    if (isStopped) return;
     try {
       const findSubtitleText = createCueLookup(await track.readCues());
       if (isStillSelected()) updateState({ findSubtitleText });
@@ -75,9 +80,11 @@ export function createTrackSelection(context, store) {
       preferences = remembered.preferences;
       fileTracks = sourceTracks;
       updateState({ subtitleDelaySec: remembered.delaySec });
-      // A subtitle file on a slow server must not delay the video.
       applySubtitles();
     },
+
+    /** Call once the player has loaded. */
+    startReadingFiles,
 
     setEmbeddedTracks({ audioTracks, subtitleTracks }) {
       embeddedSubtitleTracks = subtitleTracks;
@@ -120,6 +127,7 @@ export function createTrackSelection(context, store) {
     /** From here on the store belongs to the next file. */
     stop() {
       isStopped = true;
+      startReadingFiles();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { createTestServices, restartServices } from '../../../test/createTestServices';
 import { addVideo } from '../../../test/factories/library';
 import {
+  getEngine,
   getSavedState,
   playFile,
   startPlayback,
@@ -55,6 +56,42 @@ it('keeps the resume position when the player reports its start before the seek 
   await playback.close();
 
   expect(await getSavedState(services, fileId)).toMatchObject({ positionSec: 845 });
+});
+
+it('keeps the resume position when the player cannot seek and plays from 0', async () => {
+  const { services, playback, player, fileId } = await startPlayback();
+  player.playTo(845);
+  await playback.close();
+
+  const { listener } = await playFile(services, fileId);
+  for (let positionSec = 1; positionSec <= 20; positionSec += 1) listener.onProgress(positionSec);
+  await playback.close();
+
+  expect(await getSavedState(services, fileId)).toMatchObject({ positionSec: 845 });
+});
+
+it('saves a seek to before the resume position', async () => {
+  const { services, playback, fileId } = await startPlayback();
+  await playFile(services, fileId, { startSec: 845 });
+  playback.seekTo(100);
+  await playback.close();
+
+  expect(await getSavedState(services, fileId)).toMatchObject({ positionSec: 100 });
+});
+
+it('keeps the position when Retry cannot load the file either', async () => {
+  const { services, playback, player } = await startPlayback();
+  player.playTo(600);
+  getEngine(services, 'libVlc').createPlayer = () => {
+    throw new Error('No decoder');
+  };
+  player.listener.onError();
+  await waitForStatus(services, 'error');
+  jest.spyOn(services.library, 'getPlayable').mockRejectedValueOnce(new Error('database is locked'));
+
+  playback.play();
+
+  expect(await waitForStatus(services, 'error')).toMatchObject({ positionSec: 600 });
 });
 
 it('saves after 10 s of playback, and not before', async () => {
@@ -149,6 +186,18 @@ it('reports a failed save, and saves on retry even after the player has closed',
   await waitForPlayback(services, (state) => state.hasSaveFailed);
 
   await playback.retrySave();
+
+  expect(await getSavedState(services, fileId)).toMatchObject({ positionSec: 300 });
+});
+
+it('retries one file’s failed save once another file has been saved', async () => {
+  const { services, playback, player, fileId } = await startPlayback();
+  const other = await addVideo(services, 'Salt Road (2011).mp4');
+  jest.spyOn(services.viewing, 'saveProgress').mockRejectedValueOnce(new Error('database or disk is full'));
+  player.playTo(300);
+
+  (await playFile(services, other.fileId)).playTo(60);
+  await playback.close();
 
   expect(await getSavedState(services, fileId)).toMatchObject({ positionSec: 300 });
 });

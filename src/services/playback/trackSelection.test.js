@@ -136,3 +136,20 @@ it('keeps playing when the selected subtitle file is damaged', async () => {
     subtitleTrackId: null,
   });
 });
+
+it('reads a subtitle file only once the video has loaded', async () => {
+  const services = await createTestServices();
+  await services.settings.update({ preferredSubtitleLanguage: 'fr' });
+  getEngine(services, 'system').loadsAutomatically = false;
+  const readCues = jest.fn(async () => [{ startSec: 1, endSec: 4, text: 'Bonjour' }]);
+  await services.playback.openStream({
+    stream: { uri: 'http://127.0.0.1:1/media', isRemote: false },
+    playable: { name: 'Low Tide', container: 'mp4' },
+    subtitles: [{ id: 'fr', label: 'French', language: 'fr', readCues }],
+  });
+  expect(readCues).not.toHaveBeenCalled();
+
+  services.playback.store.getState().player.finishLoading();
+
+  expect(await waitForSubtitleText(services, 2)).toBe('Bonjour');
+});

@@ -125,6 +125,10 @@ describe('encodings', () => {
     expect((await parseSubtitleFile(new Uint8Array(bytes), 'clip.srt'))[0].text).toBe(TURKISH_TEXT);
   });
 
+  it('reads a UTF-8 file of one short cue', async () => {
+    expect(await parseTexts(createSrt('Güle güle'))).toEqual(['Güle güle']);
+  });
+
   it('reads a UTF-8 file whose only accent comes after 20 kB of ASCII', async () => {
     const text = `${createSrt('How long have you known about my boat?').repeat(300)}${createSrt('The café and the end')}`;
     expect((await parseTexts(text)).at(-1)).toBe('The café and the end');

@@ -24,8 +24,6 @@ const FINAL_STATES = ['ended', 'stopped', 'failed'];
 export function createCastSession({ target, recorder, clock, start, onChange, onFinish }) {
   let status = createCastStatus({ ...start, state: 'loading' });
   let hasStarted = false;
-  /** Above 0 while a target that could not seek to the start plays what the viewer has already seen. */
-  let minRecordedSec = 0;
   const startDeadlineMs = clock.now() + START_TIMEOUT_MS;
   let failedPollCount = 0;
   let settlingDeadlineMs = 0;
@@ -44,15 +42,9 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
 
   /** Only for a status that the target has reported or accepted. */
   function recordProgress(previousState) {
-    if (!hasStarted || status.positionSec < minRecordedSec) return;
-    minRecordedSec = 0;
+    if (!hasStarted) return;
     recorder.recordPosition(status);
     if (status.state === 'paused' && previousState !== 'paused') recorder.flush();
-  }
-
-  function markStarted({ positionSec }) {
-    hasStarted = true;
-    if (positionSec < status.positionSec - SEEK_TOLERANCE_SEC) minRecordedSec = status.positionSec;
   }
 
   function selectPosition(reported) {
@@ -63,7 +55,7 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
 
   function handleStatus(reported) {
     const previousState = status.state;
-    if (!hasStarted && ACTIVE_STATES.includes(reported.state)) markStarted(reported);
+    hasStarted ||= ACTIVE_STATES.includes(reported.state);
     const hasTimedOut = !hasStarted && reported.state === 'loading' && clock.now() > startDeadlineMs;
     const state = hasTimedOut ? 'failed' : reported.state;
     const progress = {
@@ -123,7 +115,7 @@ export function createCastSession({ target, recorder, clock, start, onChange, on
     try {
       await target.sendCommand(command);
       if (command.type === 'seek') {
-        minRecordedSec = 0;
+        if (hasStarted) recorder.recordSeek(status);
         settlingDeadlineMs = clock.now() + SEEK_SETTLING_MS;
       }
       recordProgress(previousStatus.state);

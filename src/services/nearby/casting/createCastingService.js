@@ -11,7 +11,7 @@ import { assertReadable, observeReads } from './mediaReads';
 /**
  * @typedef {object} Cast
  * @property {import('../NearbyTransport').NearbyDevice} device
- * @property {import('../loadCastMedia').LibraryMedia} media
+ * @property {import('../createCastMediaLoader').LibraryMedia} media
  * @property {import('../../../domain/nearby/castCapabilities').CastCapabilities} capabilities
  * @property {import('../../../domain/nearby/castMessages').CastStatus} status
  * @property {boolean} isConnected

@@ -32,8 +32,9 @@ export function createCastReceiver({
   let isForeground = true;
   let unsubscribeFunctions = [];
 
+  /** Keeps following the file after the cast has ended: a suspended sender saves the position whenever it resumes. */
   function followPlayback({ status, playable, positionSec, durationSec }) {
-    if (!cast?.isActive) return;
+    if (!cast) return;
     if (playable?.fileId === cast.fileId) cast.progress = { positionSec, durationSec: durationSec || null };
     else if (playable || status === 'idle') cast.isActive = false;
   }

@@ -87,6 +87,14 @@ it('saves the last position on both devices when the other one closes its player
   ]);
 });
 
+it('saves the newer position when the other device has closed the file and played it further', async () => {
+  const { phone, tablet, fileId } = await handOffVideo({ tabletHasCopy: true });
+  tablet.playback.close();
+  await tablet.playback.openFile(fileId, { startSec: 3000 });
+  await phone.casting.stopCasting();
+  expect(await readProgress(phone, fileId)).toEqual({ positionSec: 3000, seen: false });
+});
+
 it('neither sees nor stops a video that the other device opened by itself', async () => {
   const { phone, tablet, fileId } = await handOffVideo();
   await tablet.playback.openFile((await addVideo(tablet, 'Salt Road (2011).mp4')).fileId, { startSec: 5000 });
