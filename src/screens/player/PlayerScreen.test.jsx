@@ -31,7 +31,7 @@ it('acceptance check 5: Gestures', async () => {
   await tapVideo(RIGHT_X, 2);
 
   expect(player.positionSec).toBe(70);
-  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
     text: '1:10 of 1:40:00',
   });
 });
@@ -89,7 +89,7 @@ it('gives a screen reader sliders for position, brightness and volume', async ()
   const { player, services } = await renderPlayer({ startSec: 60 });
 
   for (const name of ['Position', 'Brightness', 'Volume']) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
   }

@@ -25,5 +25,5 @@ it('re-renders only the time display and the seek bar on a time update', async (
   const renderedTexts = renderText.mock.calls.map(([{ children }]) => [children].flat()[0]);
   expect(renderedTexts).toEqual(Array(3).fill(expect.stringMatching(TIME_TEXT_PATTERN)));
   expect([renderTouchable.mock.calls.length, renderSurface.mock.calls.length]).toEqual([0, 0]);
-  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({ now: 101 });
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({ now: 101 });
 });

@@ -3,8 +3,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useTheme, withAlpha } from '../../../theme';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { AdjustableView } from '../../player/controls/AdjustableView';
 
 /**
  * A slider from 0 to `maximum` that calls `onCommit` once, on release, since each value is a request
@@ -20,22 +19,15 @@ export function RemoteSlider({ label, value, valueText, maximum, step, color, on
     onDrag(null);
   }
 
-  function adjustValue({ nativeEvent }) {
-    const offset = nativeEvent.actionName === 'increment' ? step : -step;
-    onCommit(Math.min(maximum, Math.max(0, value + offset)));
-  }
+  const adjustValue = (direction) => onCommit(Math.min(maximum, Math.max(0, value + direction * step)));
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={Math.ceil(Math.max(value, maximum))}
-      aria-valuenow={Math.floor(value)}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={adjustValue}
+    <AdjustableView
+      label={label}
+      value={value}
+      maximum={maximum}
+      valueText={valueText}
+      onAdjust={adjustValue}
     >
       <View aria-hidden>
         <Slider
@@ -52,6 +44,6 @@ export function RemoteSlider({ label, value, valueText, maximum, step, color, on
           style={{ height: 44 }}
         />
       </View>
-    </View>
+    </AdjustableView>
   );
 }

@@ -12,7 +12,7 @@ import { useServices } from '../../../hooks/useServices';
 import { usePlayerUi, usePlayerUiState } from '../PlayerUiContext';
 import { usePlayerInsets } from '../usePlayerInsets';
 import { useVideoFrame } from '../useVideoFrame';
-import { ADJUST_ACTIONS } from './SeekBar';
+import { AdjustableView } from './AdjustableView';
 
 const ADJUST_STEP_PERCENT = 10;
 
@@ -30,8 +30,8 @@ function LevelMeter({ kind, label, trackHeight, isDragged }) {
     transform: [{ translateY: (1 - level.get()) * trackHeight }],
   }));
 
-  function adjustLevel({ nativeEvent }) {
-    const step = nativeEvent.actionName === 'increment' ? ADJUST_STEP_PERCENT : -ADJUST_STEP_PERCENT;
+  function adjustLevel(direction) {
+    const step = direction * ADJUST_STEP_PERCENT;
     const nextLevel = Math.max(0, Math.min(100, Math.round(level.get() * 100) + step)) / 100;
     level.set(nextLevel);
     playerWindow[kind].setLevel(nextLevel);
@@ -39,15 +39,11 @@ function LevelMeter({ kind, label, trackHeight, isDragged }) {
 
   const volumeIcon = percent === 0 ? VolumeX : Volume;
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={adjustLevel}
+    <AdjustableView
+      label={label}
+      value={percent}
+      maximum={100}
+      onAdjust={adjustLevel}
       className={`w-11 items-center gap-2 rounded-full py-3 ${isDragged ? 'bg-black/70' : ''}`}
     >
       <Text variant="caption" isTabular allowFontScaling={false}>
@@ -57,7 +53,7 @@ function LevelMeter({ kind, label, trackHeight, isDragged }) {
         <Animated.View style={[{ flex: 1, backgroundColor: 'white' }, fillStyle]} />
       </View>
       <Icon icon={kind === 'brightness' ? Sun : volumeIcon} size={19} />
-    </View>
+    </AdjustableView>
   );
 }
 

@@ -9,10 +9,9 @@ import { usePlayback } from '../../../hooks/usePlayback';
 import { useServices } from '../../../hooks/useServices';
 import { useScrub } from '../gestures/useScrub';
 import { usePlayerUi } from '../PlayerUiContext';
+import { AdjustableView } from './AdjustableView';
 import { ScrubPreview } from './ScrubPreview';
 import { SeekBarTrack } from './SeekBarTrack';
-
-export const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function useSeekBarGesture(width, durationSec) {
   const { updateScrub, finishScrub } = useScrub();
@@ -41,25 +40,16 @@ function PositionSlider({ durationSec, children }) {
   const { playback, settings } = useServices();
   const positionSec = usePlayback((state) => Math.floor(state.positionSec));
 
-  function adjustPosition({ nativeEvent }) {
-    const { seekStepSec } = settings.store.getState();
-    playback.seekBy(nativeEvent.actionName === 'increment' ? seekStepSec : -seekStepSec);
-  }
-
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Position"
-      aria-valuemin={0}
-      aria-valuemax={Math.max(positionSec, Math.floor(durationSec))}
-      aria-valuenow={positionSec}
-      aria-valuetext={`${formatClock(positionSec)} of ${formatClock(durationSec)}`}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={adjustPosition}
+    <AdjustableView
+      label="Position"
+      value={positionSec}
+      maximum={durationSec}
+      valueText={`${formatClock(positionSec)} of ${formatClock(durationSec)}`}
+      onAdjust={(direction) => playback.seekBy(direction * settings.store.getState().seekStepSec)}
     >
       {children}
-    </View>
+    </AdjustableView>
   );
 }
 
