@@ -71,17 +71,18 @@ async function expectRecovery(
   expect(describeDirectory(originalsDirectory)).toBe(originalsBefore);
 }
 
-it.each(createTrials(KILL_COUNT, 1))('recovers from a kill: $scenarioName, trial $index', async (seeds) => {
-  const trial = await runWithFault('kill', seeds);
-  expect(trial.signal).toBe('SIGKILL');
-  await expectRecovery(SCENARIOS[seeds.scenarioName], trial);
-});
+for (const seeds of createTrials(KILL_COUNT, 1)) {
+  it(`recovers from a kill: ${seeds.scenarioName}, trial ${seeds.index}`, async () => {
+    const trial = await runWithFault('kill', seeds);
+    expect(trial.signal).toBe('SIGKILL');
+    await expectRecovery(SCENARIOS[seeds.scenarioName], trial);
+  });
+}
 
-it.each(createTrials(DISK_FULL_COUNT, 2))(
-  'recovers from a full disk: $scenarioName, trial $index',
-  async (seeds) => {
+for (const seeds of createTrials(DISK_FULL_COUNT, 2)) {
+  it(`recovers from a full disk: ${seeds.scenarioName}, trial ${seeds.index}`, async () => {
     const trial = await runWithFault('diskFull', seeds);
     expect(trial.listReported('launchErrorCode').filter((code) => code !== 'insufficientSpace')).toEqual([]);
     await expectRecovery(SCENARIOS[seeds.scenarioName], trial);
-  },
-);
+  });
+}
