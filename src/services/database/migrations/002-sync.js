@@ -41,6 +41,7 @@ CREATE TABLE sync_session (
   account_id TEXT NOT NULL DEFAULT '',
   account TEXT,
   entitlement TEXT,
+  was_revoked INTEGER NOT NULL DEFAULT 0,
   cursor INTEGER NOT NULL DEFAULT 0,
   scope TEXT,
   clock_offset_ms INTEGER NOT NULL DEFAULT 0,

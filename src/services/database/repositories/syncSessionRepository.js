@@ -5,6 +5,7 @@ import { defineTable } from '../defineTable';
  * @property {string} accountId `''` while signed out.
  * @property {object | null} account
  * @property {object | null} entitlement The last one that the server reported.
+ * @property {boolean} wasRevoked The server ended the session, and nobody has signed in since.
  * @property {number} cursor
  * @property {'watchlist' | 'full' | null} scope The scope that `cursor` was obtained under.
  * @property {number} clockOffsetMs Server time minus device time.
@@ -12,7 +13,10 @@ import { defineTable } from '../defineTable';
  * @property {Record<string, string | null>} deviceNames By device id; null for a device that is no longer linked.
  */
 
-const syncSession = defineTable('sync_session', { jsonFields: ['account', 'entitlement', 'deviceNames'] });
+const syncSession = defineTable('sync_session', {
+  jsonFields: ['account', 'entitlement', 'deviceNames'],
+  booleanFields: ['wasRevoked'],
+});
 
 /** @returns {Promise<SyncSession>} */
 export function loadSyncSession(executor) {
