@@ -78,7 +78,7 @@ export function createCatalog({ database, importStore, fileLinker, titleSummarie
       changedFileIds.add(replaced.fileId);
     }
     const knownFile = await findMediaFile(transaction, fileId);
-    if (!knownFile && sourceId && (await isFileExcluded(transaction, sourceId, fileId))) {
+    if (!knownFile?.isPresent && sourceId && (await isFileExcluded(transaction, sourceId, fileId))) {
       await insertExclusion(transaction, entry);
       return { fileId, titleId: null, isNew: false };
     }

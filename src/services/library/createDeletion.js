@@ -1,16 +1,25 @@
 import { getVideoDirectoryPath, isNamedAfterVideo } from '../../domain/fileTypes';
 import { listStoredArtwork } from '../../domain/library/metadataLayers';
+import { deleteDownloads } from '../database/repositories/downloadRepository';
 import { insertExclusion } from '../database/repositories/exclusionRepository';
-import { listLocationsInTree, listLocationsOfFiles } from '../database/repositories/locationRepository';
+import {
+  deleteLocations,
+  listLocationsInTree,
+  listLocationsOfFiles,
+} from '../database/repositories/locationRepository';
 import {
   deleteMediaFiles,
   listExtrasOfTitle,
   listMediaFiles,
   listMediaFilesOfTitle,
+  updateMediaFile,
 } from '../database/repositories/mediaFileRepository';
 import { loadMetadataLayers } from '../database/repositories/metadataRepository';
 import { deleteSidecars, listImportedSidecars } from '../database/repositories/sidecarRepository';
 import { deleteTitle } from '../database/repositories/titleRepository';
+import { findPlaybackState } from '../database/repositories/viewingRepository';
+
+const HIDDEN_FILE_PATCH = { isPresent: false, importPath: null, downloadPath: null, framePath: null };
 
 /** Tells whether an imported sidecar can describe the video at `location`. */
 function isSidecarOf({ directoryPath, name }, location) {
@@ -35,15 +44,39 @@ export function createDeletion({ database, fileSystem, importStore, titleSummari
     return candidates.filter((sidecar) => !remaining.some((location) => isSidecarOf(sidecar, location)));
   }
 
-  /** Returns the paths of the artwork of the titles that were left without a file. */
+  /** Deletes the titles that have no present file left, with their hidden files. Returns the paths of their images. */
   async function deleteEmptyTitles(transaction, titleIds) {
-    const artworkPaths = [];
+    const imagePaths = [];
     for (const titleId of titleIds) {
-      if ((await listMediaFilesOfTitle(transaction, titleId)).length > 0) continue;
-      artworkPaths.push(...listStoredArtwork(await loadMetadataLayers(transaction, titleId)));
+      const files = await listMediaFilesOfTitle(transaction, titleId);
+      if (files.some(({ isPresent }) => isPresent)) continue;
+      imagePaths.push(
+        ...files.map(({ framePath }) => framePath),
+        ...listStoredArtwork(await loadMetadataLayers(transaction, titleId)),
+      );
+      await deleteMediaFiles(
+        transaction,
+        files.map(({ id }) => id),
+      );
       await deleteTitle(transaction, titleId);
     }
-    return artworkPaths;
+    return imagePaths;
+  }
+
+  /** A watched file is hidden instead: another version, or the next episode, continues from its state. */
+  async function removeFileRecords(transaction, fileIds, locations) {
+    await deleteLocations(
+      transaction,
+      locations.map(({ id }) => id),
+    );
+    await deleteDownloads(transaction, fileIds);
+    const unwatchedIds = [];
+    for (const fileId of fileIds) {
+      if (await findPlaybackState(transaction, fileId))
+        await updateMediaFile(transaction, fileId, HIDDEN_FILE_PATCH);
+      else unwatchedIds.push(fileId);
+    }
+    await deleteMediaFiles(transaction, unwatchedIds);
   }
 
   async function deleteRecords(transaction, fileIds) {
@@ -62,13 +95,13 @@ export function createDeletion({ database, fileSystem, importStore, titleSummari
       transaction,
       sidecars.map(({ id }) => id),
     );
-    await deleteMediaFiles(transaction, fileIds);
+    await removeFileRecords(transaction, fileIds, locations);
     const titleIds = [...new Set(files.map(({ titleId }) => titleId))];
-    const artworkPaths = await deleteEmptyTitles(transaction, titleIds);
+    const imagePaths = await deleteEmptyTitles(transaction, titleIds);
     await titleSummaries.refreshCatalog(transaction, titleIds);
     return [
       ...importPaths,
-      ...artworkPaths,
+      ...imagePaths,
       ...files.flatMap(({ downloadPath, framePath }) => [downloadPath, framePath]),
     ].filter(Boolean);
   }
