@@ -57,6 +57,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-console': ['error', { allow: ['error'] }],
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'throwIfAborted'].map((property) => ({
+          property,
+          message: 'Hermes lacks it.',
+        })),
+      ],
     },
   },
   {

@@ -28,6 +28,9 @@ const FEATURE_FACTORIES = [
   createSystemServices,
 ];
 
+/** Async, so that a service that throws does not keep the later ones from starting. */
+const startService = async (service) => service.start?.();
+
 /**
  * Wires the app together, without any I/O. A service may have three hooks: `load` runs once the database is open,
  * `start` after the first frame, and `stop` at teardown.
@@ -51,7 +54,7 @@ export function createServices(adapters) {
 
   /**
    * Opens the library once, whether the screens or a background task ask first. Rejects with `databaseKeyMissing`,
-   * `databaseTooNew` or `databaseUnreadable`, and may then be called again.
+   * `databaseTooNew`, `databaseUnreadable` or `insufficientSpace`, and may then be called again.
    */
   function openLibrary() {
     opening ??= loadServices().catch((error) => {
@@ -81,7 +84,7 @@ export function createServices(adapters) {
     start() {
       if (isStarted) return;
       isStarted = true;
-      for (const service of allServices) runInBackground(Promise.resolve(service.start?.()));
+      for (const service of allServices) runInBackground(startService(service));
     },
 
     async stop() {

@@ -30,6 +30,16 @@ function parseRoot(xml, tagName) {
   }
 }
 
+function decodeText(bytes) {
+  try {
+    return legacyHookDecode(bytes, chardet.detect(bytes));
+  } catch (cause) {
+    throw new AppError('invalidNfo', `NFO is not text in a supported encoding: sizeBytes=${bytes.length}`, {
+      cause,
+    });
+  }
+}
+
 /**
  * Parses a Kodi NFO file. Release notes and files that hold only a URL have no records. No URL or
  * path in the file is returned, so none can be fetched.
@@ -39,7 +49,7 @@ function parseRoot(xml, tagName) {
  * @throws {AppError} `invalidNfo`.
  */
 export function parseNfo(bytes) {
-  const text = legacyHookDecode(bytes, chardet.detect(bytes));
+  const text = decodeText(bytes);
   const records = [];
   let endIndex = 0;
   for (const { 1: tagName, index } of text.matchAll(ROOT_START_TAG)) {

@@ -131,3 +131,7 @@ it('returns records or throws an AppError wherever markup is inserted', () => {
   });
   expect(fc.check(property, { seed: 3, numRuns: 200 }).counterexample).toBeNull();
 });
+
+it('rejects a zero-filled file as not text', () => {
+  expect(() => parseNfo(new Uint8Array(4096))).toThrow('NFO is not text');
+});
