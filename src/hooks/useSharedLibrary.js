@@ -41,3 +41,13 @@ export function useSharedPoster(deviceId, title) {
   });
   return data;
 }
+
+/** Reads the videos of a shared title with this device's progress in each. */
+export function useSharedVideos(deviceId, title) {
+  const { sharedPlayback } = useServices();
+  return useQuery({
+    ...UNCACHED,
+    queryKey: ['library', 'sharedVideos', deviceId, title.id, title.videos.length],
+    queryFn: () => sharedPlayback.attachProgress(title.videos),
+  });
+}

@@ -26,7 +26,7 @@ export function CastingBar() {
   const detailColor = isInterrupted ? 'warning' : 'accentText';
 
   return (
-    <View className="mx-2 mb-2  overflow-hidden rounded-card border border-border bg-raised">
+    <View className="mx-2 mb-2 overflow-hidden rounded-card border border-border bg-raised">
       <View className="flex-row items-center pr-2">
         <Touchable
           aria-label={`${media.name}, ${detail}, open the remote`}

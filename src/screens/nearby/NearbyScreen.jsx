@@ -48,8 +48,8 @@ function CastTargets({ devices }) {
   const { startCast, pendingRequest, errorMessage } = useStartCast(() => navigation.navigate('Remote'));
 
   function selectDevice(device) {
-    const isSomethingPlaying = playback.store.getState().playable || casting.store.getState().cast;
-    if (isSomethingPlaying) startCast(device);
+    const hasCastableVideo = playback.store.getState().playable?.titleId || casting.store.getState().cast;
+    if (hasCastableVideo) startCast(device);
     else setPicker({ isOpen: true, device });
   }
 

@@ -2,16 +2,19 @@ import Cast from 'lucide-react-native/icons/cast';
 import { useState } from 'react';
 
 import { IconButton } from '../../components';
+import { usePlayback } from '../../hooks/usePlayback';
 import { navigationRef } from '../../navigation/navigationRef';
 import { CastSheet } from './CastSheet';
 
-/** The Player's Cast button and its sheet. */
+/** The Player's Cast button and its sheet. A paired device's stream cannot be cast on, and has neither. */
 export function PlayerCastButton({ onOpenChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const isPeerStream = usePlayback(({ playable }) => playable?.titleId === null);
+  if (isPeerStream) return null;
 
   function changeOpen(nextIsOpen) {
     setIsOpen(nextIsOpen);
-    onOpenChange?.(nextIsOpen);
+    onOpenChange(nextIsOpen);
   }
 
   function openRemote() {

@@ -11,7 +11,8 @@ import { createTrackSelection } from './createTrackSelection';
  * @property {() => Promise<import('./PlayerEngine').MediaStream>} resolveStream
  * @property {() => Promise<import('../subtitles/subtitleFiles').SubtitleFileTrack[]>} listSubtitleTracks
  * @property {() => Promise<object>} [openReader]
- * @property {() => Promise<import('./toPlaybackItem').PlaybackItem | null>} [loadNextItem]
+ * @property {() => Promise<import('./toPlaybackItem').PlaybackItem | null>} loadNextItem
+ * @property {(nextItem: import('./toPlaybackItem').PlaybackItem) => PlaybackSource} createNextSource
  * @property {() => void} [onClose]
  */
 
@@ -79,10 +80,10 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
     const startSec = requestedStartSec ?? playable.startSec;
     store.setState({ playable, positionSec: startSec, durationSec: playable.durationSec ?? 0 });
 
-    const [stream, subtitleFiles, nextPlayable = null] = await Promise.all([
+    const [stream, subtitleFiles, nextPlayable] = await Promise.all([
       source.resolveStream(),
       source.listSubtitleTracks(),
-      source.loadNextItem?.(),
+      source.loadNextItem(),
     ]);
     if (isStopped) return;
     store.setState({ nextPlayable });

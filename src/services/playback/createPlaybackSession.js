@@ -55,7 +55,7 @@ export function createPlaybackSession(context) {
   async function playNext() {
     const state = store.getState();
     if (!state.nextPlayable) return;
-    await openSource(createLibrarySource(context, state.nextPlayable.fileId), {
+    await openSource(current.source.createNextSource(state.nextPlayable), {
       placeholder: state.nextPlayable,
       isPreviousComplete: state.status === 'ready' && isEndOfMedia(state),
     });
@@ -117,8 +117,11 @@ export function createPlaybackSession(context) {
       await openSource(createLibrarySource(context, fileId), { startSec });
     },
 
-    /** Plays a stream that is not in this library. With `playable.fileId`, its progress is saved. */
-    openStream: ({ startSec, ...request }) => openSource(createStreamSource(request), { startSec }),
+    /**
+     * Plays a stream that is not in this library. With `playable.fileId`, its progress is saved.
+     * @param {import('./playbackSources').StreamRequest} request
+     */
+    openStream: (request) => openSource(createStreamSource(() => request)),
 
     /** Resumes; after the end it replays, and after an error it retries at the same position. */
     play,

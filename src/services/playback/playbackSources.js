@@ -3,7 +3,8 @@ import { createFileTrack, listSidecarTracks } from '../subtitles/subtitleFiles';
 import { toPlaybackItem, toStreamItem } from './toPlaybackItem';
 
 /** @returns {import('./createFilePlayback').PlaybackSource} A file of this library. */
-export function createLibrarySource({ library, mediaAccess, sync }, fileId) {
+export function createLibrarySource(context, fileId) {
+  const { library, mediaAccess, sync } = context;
   return {
     async loadItem() {
       await sync.pullBeforePlayback();
@@ -13,6 +14,7 @@ export function createLibrarySource({ library, mediaAccess, sync }, fileId) {
       const nextPlayable = await library.getNextPlayable(fileId);
       return nextPlayable && toPlaybackItem(nextPlayable);
     },
+    createNextSource: (nextItem) => createLibrarySource(context, nextItem.fileId),
     resolveStream: () => mediaAccess.resolveStream(fileId),
     openReader: () => mediaAccess.openReader(fileId),
     listSubtitleTracks: () => listSidecarTracks(mediaAccess, fileId),
@@ -20,21 +22,40 @@ export function createLibrarySource({ library, mediaAccess, sync }, fileId) {
 }
 
 /**
- * @param {object} request
- * @param {import('./PlayerEngine').MediaStream} request.stream
- * @param {object} request.playable See `toStreamItem`.
- * @param {{ id: string, label: string, language?: string, readCues: Function }[]} [request.subtitles]
- * @param {() => void} [request.onClose] Called once the session no longer needs the stream.
- * @returns {import('./createFilePlayback').PlaybackSource} A stream of a paired device.
+ * A stream of a paired device.
+ *
+ * @typedef {object} StreamRequest
+ * @property {import('./PlayerEngine').MediaStream} stream
+ * @property {object} playable See `toStreamItem`.
+ * @property {{ id: string, label: string, language?: string, readCues: Function }[]} [subtitles]
+ * @property {{ playable: object, openRequest: () => Promise<StreamRequest> } | null} [next] The next episode.
+ * @property {() => void} [onClose] Called once the session no longer needs the stream.
  */
-export function createStreamSource({ stream, playable, subtitles = [], onClose }) {
+
+function toSubtitleTrack({ id, label, language, readCues }) {
+  return createFileTrack({ id, name: label, language: normalizeLanguage(language) ?? undefined, readCues });
+}
+
+/**
+ * @param {() => Promise<StreamRequest> | StreamRequest} openRequest Called by the first load, and again if it failed.
+ * @returns {import('./createFilePlayback').PlaybackSource}
+ */
+export function createStreamSource(openRequest) {
+  let request = null;
+  let isClosed = false;
   return {
-    loadItem: async () => toStreamItem(playable),
-    resolveStream: async () => stream,
-    listSubtitleTracks: async () =>
-      subtitles.map(({ id, label, language, readCues }) =>
-        createFileTrack({ id, name: label, language: normalizeLanguage(language) ?? undefined, readCues }),
-      ),
-    onClose,
+    async loadItem() {
+      request ??= await openRequest();
+      if (isClosed) request.onClose?.();
+      return toStreamItem(request.playable);
+    },
+    loadNextItem: async () => (request.next ? toStreamItem(request.next.playable) : null),
+    createNextSource: () => createStreamSource(request.next.openRequest),
+    resolveStream: async () => request.stream,
+    listSubtitleTracks: async () => (request.subtitles ?? []).map(toSubtitleTrack),
+    onClose() {
+      isClosed = true;
+      request?.onClose?.();
+    },
   };
 }

@@ -9,7 +9,7 @@ import { DEFAULT_ASPECT_RATIO } from '../../domain/playback/videoFrame';
  * @property {string | null} titleId Null unless the file is in this library.
  * @property {string} name Of the movie or series.
  * @property {string | null} subtitle The line under the name: "S1 E4 · Far Side", or the year.
- * @property {boolean} isEpisode
+ * @property {boolean} isEpisode Of a series in this library.
  * @property {string | null} episodeCode
  * @property {string | null} episodeName
  * @property {boolean} isContinuation A later part of the movie or episode before it.
@@ -75,6 +75,9 @@ export function toStreamItem({
   fileId = null,
   name,
   subtitle = null,
+  episodeCode = null,
+  episodeName = null,
+  startSec = 0,
   artworkUri = null,
   durationSec = null,
   chapters = [],
@@ -86,11 +89,11 @@ export function toStreamItem({
     name,
     subtitle,
     isEpisode: false,
-    episodeCode: null,
-    episodeName: null,
+    episodeCode,
+    episodeName,
     isContinuation: false,
     artworkUri,
-    startSec: 0,
+    startSec,
     durationSec,
     aspectRatio: getAspectRatio(mediaInfo),
     chapters,

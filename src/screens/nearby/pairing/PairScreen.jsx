@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { View } from 'react-native';
 
-import { Banner, Button, EmptyState, Screen } from '../../../components';
+import { Banner, Button, EmptyState, IconTile, Screen, Text } from '../../../components';
 import { parsePairingParameters } from '../../../domain/nearby/pairingLink';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../hooks/useServices';
@@ -71,11 +72,18 @@ function PairRequest({ invitation, onDone }) {
         </>
       }
     >
-      <EmptyState
-        icon={Link2}
-        title={`Pair with ${invitation.name}?`}
-        message="Only pair if you just scanned the code on a device that you trust."
-      />
+      <View className="grow items-center justify-center gap-2 px-4">
+        <IconTile icon={Link2} size={56} />
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          className="mt-1 text-center"
+        >{`Pair with ${invitation.name}?`}</Text>
+        <Text color="muted" className="text-center">
+          Only pair if you just scanned the code on a device that you trust.
+        </Text>
+      </View>
       <PairingPermissions />
     </Screen>
   );

@@ -1,126 +1,70 @@
-import { useQuery } from '@tanstack/react-query';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Play from 'lucide-react-native/icons/play';
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  Artwork,
-  Badge,
-  ListGroup,
-  ListRow,
-  ListSkeleton,
-  PillToggles,
-  PlayButton,
-  Screen,
-  Text,
-} from '../../../components';
-import { formatDuration, formatEpisodeCode, formatTimeLeft, joinDetails } from '../../../domain/format';
+import { ErrorState, ListSkeleton, PillToggles, Screen, StateFrame } from '../../../components';
+import { findResumeVideo } from '../../../domain/nearby/sharedVideos';
 import { useAction } from '../../../hooks/useAction';
+import { useLayout } from '../../../hooks/useLayout';
+import { useScreenInsets } from '../../../hooks/useScreenInsets';
 import { useServices } from '../../../hooks/useServices';
-import { useSharedPoster, useSharedTitle } from '../../../hooks/useSharedLibrary';
+import { useSharedPoster, useSharedTitle, useSharedVideos } from '../../../hooks/useSharedLibrary';
 import { describeNearbyError } from '../wording';
 import { SharedLibraryError } from './SharedLibraryError';
+import { SharedTitleSummary } from './SharedTitleSummary';
+import { SharedVideoRow } from './SharedVideoRow';
 
-const POSTER_WIDTH = 128;
+const MAX_COLUMN_WIDTH = 688;
 
-/** Returns where this device would resume `video`, and the words for what is left of it. */
-function useResumePoint({ fileId, durationSec }) {
-  const { sharedPlayback } = useServices();
-  const { data: startSec = 0 } = useQuery({
-    queryKey: ['library', 'sharedStartSec', fileId],
-    queryFn: () => sharedPlayback.getStartSec(fileId),
-  });
-  if (!durationSec) return { startSec, progress: 0, detail: null };
-  const detail = startSec > 0 ? formatTimeLeft(durationSec - startSec) : formatDuration(durationSec);
-  return { startSec, progress: startSec / durationSec, detail };
-}
-
-function MoviePlayButton({ video, isPending, onPlay }) {
-  const { startSec, progress, detail } = useResumePoint(video);
-  return (
-    <PlayButton
-      label={startSec > 0 ? 'Resume' : 'Play'}
-      detail={detail}
-      progress={progress}
-      disabled={isPending}
-      onPress={() => onPlay(video.fileId)}
-    />
-  );
-}
-
-function VideoRow({ video, isPending, onPlay }) {
-  const { detail } = useResumePoint(video);
-  const subtitle = joinDetails(video.episodeNumber !== null && formatEpisodeCode(video), detail);
-  return (
-    <ListRow
-      icon={Play}
-      title={video.name}
-      subtitle={subtitle}
-      hasChevron={false}
-      disabled={isPending}
-      onPress={() => onPlay(video.fileId)}
-    />
-  );
-}
-
-function VideoList({ videos, ...playProps }) {
+function listSeasonOptions(videos) {
   const seasonNumbers = [...new Set(videos.map(({ seasonNumber }) => seasonNumber))];
-  const [selectedSeason, setSelectedSeason] = useState(seasonNumbers.find(Boolean) ?? seasonNumbers[0]);
-  const seasonOptions = seasonNumbers.map((value) => ({
-    value,
-    label: value === 0 ? 'Specials' : `Season ${value}`,
-  }));
-  return (
-    <View className="gap-3">
-      {seasonNumbers.length > 1 ? (
-        <PillToggles
-          label="Season"
-          options={seasonOptions}
-          value={selectedSeason}
-          onChange={setSelectedSeason}
-        />
-      ) : null}
-      <ListGroup title={selectedSeason === null ? 'Videos' : 'Episodes'}>
-        {videos
-          .filter(({ seasonNumber }) => seasonNumber === selectedSeason)
-          .map((video, index) => (
-            <VideoRow key={`${video.fileId}/${index}`} video={video} {...playProps} />
-          ))}
-      </ListGroup>
-    </View>
-  );
+  return seasonNumbers.map((value) => ({ value, label: value === 0 ? 'Specials' : `Season ${value}` }));
 }
 
-function TitleContent({ deviceId, deviceName, title, onPlaying }) {
+function VideoList({ deviceId, deviceName, title, videos, onPlaying }) {
   const { sharedPlayback } = useServices();
-  const posterUri = useSharedPoster(deviceId, title);
-  const play = useAction((fileId) => sharedPlayback.playVideo(deviceId, fileId, { artworkUri: posterUri }), {
+  const { contentWidth, pageInset } = useLayout();
+  const insets = useScreenInsets();
+  const artworkUri = useSharedPoster(deviceId, title);
+  const play = useAction((fileId) => sharedPlayback.playVideo(deviceId, fileId, { title, artworkUri }), {
     errorMessage: (error) => describeNearbyError(error, deviceName),
     onSuccess: onPlaying,
   });
   const playProps = { isPending: play.isPending, onPlay: play.run };
-  const isSingleMovie = title.videos.length === 1 && title.videos[0].seasonNumber === null;
+  const resumeVideo = findResumeVideo(videos);
+  const [seasonNumber, setSeasonNumber] = useState(resumeVideo.seasonNumber);
+  const seasonOptions = listSeasonOptions(videos);
 
   return (
-    <>
-      <View className="flex-row items-end gap-4">
-        <Artwork uri={posterUri} name={title.name} width={POSTER_WIDTH} />
-        <View className="flex-1 items-start gap-1">
-          <Text role="heading" aria-level={2} variant="title">
-            {title.name}
-          </Text>
-          <Text variant="secondary" color="muted" className="mb-2">
-            {title.caption}
-          </Text>
-          <Badge icon={ShieldCheck} iconColor="success" label="Encrypted stream" />
+    <FlashList
+      data={videos.length > 1 ? videos.filter((video) => video.seasonNumber === seasonNumber) : []}
+      renderItem={({ item }) => <SharedVideoRow video={item} {...playProps} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: Math.max(pageInset, (contentWidth - MAX_COLUMN_WIDTH) / 2),
+        paddingBottom: insets.bottom + 24,
+      }}
+      ListHeaderComponent={
+        <View className="gap-4 py-3">
+          <SharedTitleSummary title={title} posterUri={artworkUri} video={resumeVideo} {...playProps} />
+          {seasonOptions.length > 1 ? (
+            <PillToggles
+              label="Season"
+              options={seasonOptions}
+              value={seasonNumber}
+              onChange={setSeasonNumber}
+            />
+          ) : null}
         </View>
-      </View>
-      {isSingleMovie ? <MoviePlayButton video={title.videos[0]} {...playProps} /> : null}
-      {title.overview ? <Text color="muted">{title.overview}</Text> : null}
-      {isSingleMovie ? null : <VideoList videos={title.videos} {...playProps} />}
-    </>
+      }
+    />
   );
+}
+
+function SharedTitle(props) {
+  const query = useSharedVideos(props.deviceId, props.title);
+  if (query.data) return <VideoList {...props} videos={query.data} />;
+  return <StateFrame>{query.isError ? <ErrorState onRetry={query.refetch} /> : <ListSkeleton />}</StateFrame>;
 }
 
 /** The route `SharedTitle { deviceId, deviceName, titleId }`: one title of another device's library. */
@@ -128,17 +72,19 @@ export function SharedTitleScreen({ navigation, route }) {
   const { deviceId, deviceName, titleId } = route.params;
   const query = useSharedTitle(deviceId, titleId);
   return (
-    <Screen title={deviceName} subtitle="Shared library">
-      {query.isPending ? <ListSkeleton /> : null}
-      {query.isError ? <SharedLibraryError query={query} deviceName={deviceName} /> : null}
+    <Screen title={deviceName} subtitle="Shared library" isScrollable={false}>
       {query.isSuccess ? (
-        <TitleContent
+        <SharedTitle
           deviceId={deviceId}
           deviceName={deviceName}
           title={query.data}
           onPlaying={() => navigation.navigate('Player')}
         />
-      ) : null}
+      ) : (
+        <StateFrame>
+          {query.isError ? <SharedLibraryError query={query} deviceName={deviceName} /> : <ListSkeleton />}
+        </StateFrame>
+      )}
     </Screen>
   );
 }

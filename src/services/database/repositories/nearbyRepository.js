@@ -1,4 +1,4 @@
-import { defineTable } from '../defineTable';
+import { defineTable, JSON_VALUES } from '../defineTable';
 import { TITLE_CARD_COLUMNS } from './titleListRepository';
 import { titlesTable } from './titleRepository';
 
@@ -6,6 +6,7 @@ const PERMISSIONS_ROW_ID = 1;
 
 const pairedDevicesTable = defineTable('paired_devices');
 const permissionsTable = defineTable('nearby_permissions', { booleanFields: ['acceptsCasts'] });
+const playbackStatesTable = defineTable('playback_states', { booleanFields: ['seen'] });
 
 export function listPairedDevices(executor) {
   return pairedDevicesTable.selectAll(executor, 'SELECT * FROM paired_devices ORDER BY paired_at, id', []);
@@ -49,5 +50,14 @@ export function listSharedTitles(executor, { offset, limit }) {
     `SELECT ${TITLE_CARD_COLUMNS} FROM (${titlesOfEachKind} ORDER BY sort_name, row_id LIMIT ? OFFSET ?) AS page
      JOIN titles USING (row_id) ORDER BY page.sort_name, page.row_id`,
     [limit, offset],
+  );
+}
+
+/** Returns this device's progress in files that need not be in its library. */
+export function listPlaybackStatesOfFiles(executor, fileIds) {
+  return playbackStatesTable.selectAll(
+    executor,
+    `SELECT * FROM playback_states WHERE file_id IN ${JSON_VALUES}`,
+    [JSON.stringify(fileIds)],
   );
 }

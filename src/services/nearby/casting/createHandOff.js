@@ -19,7 +19,7 @@ export function createHandOff({ casting, playback }) {
   return {
     /** Moves what is playing, here or on a target, to a device. If that fails it plays on where it was. */
     continueOn: (deviceId) =>
-      playback.store.getState().playable ? castLocalPlayback(deviceId) : casting.moveCast(deviceId),
+      playback.store.getState().playable?.titleId ? castLocalPlayback(deviceId) : casting.moveCast(deviceId),
 
     /** Casts a library file in place of whatever plays here. If it is that same file, it keeps its position. */
     async playOn(deviceId, fileId) {

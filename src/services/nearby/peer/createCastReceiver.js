@@ -5,7 +5,7 @@ import { createCastStatus } from '../../../domain/nearby/castMessages';
 import { runInBackground } from '../../backgroundTasks';
 import { hasOwnCopy } from '../hasOwnCopy';
 import { labelTracks } from '../labelTracks';
-import { playSharedStream } from '../playSharedStream';
+import { toStreamRequest } from '../toStreamRequest';
 import { openPeerStream } from './openPeerStream';
 
 function getCastState({ status, isPlaying }) {
@@ -53,7 +53,9 @@ export function createCastReceiver({
     cast = null;
     // Not awaited: the sender polls for the result.
     runInBackground(
-      stream ? playSharedStream(playback, stream, { startSec }) : playback.openFile(fileId, { startSec }),
+      stream
+        ? playback.openStream(toStreamRequest(stream, { startSec }))
+        : playback.openFile(fileId, { startSec }),
     );
     playback.setSpeed(speed);
     cast = { deviceId, fileId, isActive: true, progress: { positionSec: startSec } };

@@ -110,6 +110,22 @@ describe('streaming', () => {
     ]);
   });
 
+  it('marks an episode seen and streams the next one from its own position', async () => {
+    const { phone, tablet, tabletId, sharedLibrary } = await startSharing();
+    const first = await addVideo(tablet, 'Tin Harbor S01E01.mp4');
+    const second = await addVideo(tablet, 'Tin Harbor S01E02.mp4');
+    await phone.viewing.saveProgress({ fileId: second.fileId, positionSec: 720, durationSec: 6000 });
+    const title = await sharedLibrary.getTitle(first.titleId);
+    await phone.sharedPlayback.playVideo(tabletId, first.fileId, { title });
+    phone.adapters.fakePlayers.at(-1).playTo(5995);
+
+    await phone.playback.playNext();
+
+    const { playable, positionSec } = phone.playback.store.getState();
+    const { seen } = await readProgress(phone, first.fileId);
+    expect([playable.fileId, positionSec, seen]).toEqual([second.fileId, 720, true]);
+  });
+
   it('keeps the owner’s screen on until sharing is turned off', async () => {
     const { tablet, sharedLibrary, fileId } = await startSharing();
     const isAwake = () => tablet.adapters.keepAwake.activeTags.has('sharing');
