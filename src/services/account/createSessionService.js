@@ -12,12 +12,13 @@ const SIGNED_OUT = {
   cursor: 0,
   scope: null,
   lastSyncAt: null,
+  wasRevoked: false,
 };
 
 /**
  * @typedef {object} SessionState
  * @property {import('../api/createApiClient').Schemas['Account'] | null} account
- * @property {boolean} wasRevoked True after the server ended the session, until the next sign-in.
+ * @property {boolean} wasRevoked True after the server ended the session, until the next sign-in, across launches.
  */
 
 /** Who is signed in, and requests in their name. `store` holds the `SessionState`. */
@@ -42,7 +43,7 @@ export function createSessionService({ database, secureStore, crypto, api, repli
     token = null;
     await database.transaction(async (transaction) => {
       if (deletedAccountId) await replica.releaseState(transaction, deletedAccountId);
-      await updateSyncSession(transaction, SIGNED_OUT);
+      await updateSyncSession(transaction, { ...SIGNED_OUT, wasRevoked });
     });
     store.setState({ account: null, wasRevoked });
     await secureStore.removeItem(TOKEN_KEY);
@@ -66,11 +67,11 @@ export function createSessionService({ database, secureStore, crypto, api, repli
     endSession,
 
     async load() {
-      const { account } = await loadSyncSession(database);
+      const { account, wasRevoked } = await loadSyncSession(database);
       token = account && (await secureStore.getItem(TOKEN_KEY));
       // The token is not restored onto another phone, although the database is.
       if (account && !token) await endSession({ wasRevoked: true });
-      else store.setState({ account });
+      else store.setState({ account, wasRevoked });
     },
 
     /** @param {import('../api/createApiClient').Schemas['Session']} reply Of any sign-in call. */

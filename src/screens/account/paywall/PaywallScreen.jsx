@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Logo, Text, Touchable } from '../../../components';
+import { TRIAL_DURATION_DAYS } from '../../../domain/tiers';
 import { useOffer, useSession } from '../../../hooks/useAccount';
 import { useLayout } from '../../../hooks/useLayout';
 import { ThemeScope } from '../../../theme';
@@ -14,6 +15,7 @@ import { PaywallActions } from './PaywallActions';
 import { PaywallStatus } from './PaywallStatus';
 import { getHeadline } from './paywallWording';
 import { PosterWall } from './PosterWall';
+import { TrialTimeline } from './TrialTimeline';
 import { usePaywallState } from './usePaywallState';
 
 const COLUMN_CLASS_NAME = 'w-full max-w-[480px] self-center px-4';
@@ -56,13 +58,14 @@ function Headline({ feature }) {
 export function PaywallScreen({ navigation, route }) {
   const feature = route.params?.feature;
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useLayout();
+  const { height, fontScale, isTablet } = useLayout();
   const isFocused = useIsFocused();
   const { account } = useSession();
   const state = usePaywallState();
   const offer = useOffer();
+  const isTrialOffered = state === 'signedOut' || state === 'trialAvailable';
   const headlineTop = insets.top + Math.max(48, height * 0.125);
-  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const isFooterFixed = !isTablet && height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
 
   const footer = (
     <View className={`${COLUMN_CLASS_NAME} gap-2.5 pt-3`} style={{ paddingBottom: insets.bottom + 12 }}>
@@ -78,8 +81,11 @@ export function PaywallScreen({ navigation, route }) {
           <PosterWall height={headlineTop + 44} />
           <View className={`${COLUMN_CLASS_NAME} gap-4`}>
             <Headline feature={feature} />
+            <PaywallStatus state={state} />
             <ComparisonTable feature={feature} />
-            <PaywallStatus state={state} offer={offer.data} />
+            {isTrialOffered ? (
+              <TrialTimeline trialDays={offer.data?.trialDays ?? TRIAL_DURATION_DAYS} />
+            ) : null}
             <Button
               label="How your data is kept"
               variant="text"

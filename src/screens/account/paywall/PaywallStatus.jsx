@@ -3,13 +3,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { Banner } from '../../../components';
-import { TRIAL_DURATION_DAYS } from '../../../domain/tiers';
 import { useEntitlement, useNow } from '../../../hooks/useAccount';
 import { describePlan } from '../accountWording';
-import { TrialTimeline } from './TrialTimeline';
 
-/** Where the viewer stands: the trial ahead, or why there is none. */
-export function PaywallStatus({ state, offer }) {
+/** Says why no trial is offered. It renders nothing while one is. */
+export function PaywallStatus({ state }) {
   const plan = describePlan(useEntitlement(), useNow());
   switch (state) {
     case 'notSetUp':
@@ -41,6 +39,6 @@ export function PaywallStatus({ state, offer }) {
     case 'subscribed':
       return <Banner tone="info" icon={CircleCheck} title="You have Kinora Pro" message={plan.explanation} />;
     default:
-      return <TrialTimeline trialDays={offer?.trialDays ?? TRIAL_DURATION_DAYS} />;
+      return null;
   }
 }
