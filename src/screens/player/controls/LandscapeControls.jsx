@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { InlinePrompts } from '../overlays/PlayerPrompts';
 import { ContentsButtons, OptionButtons, RotateButton } from './OptionButtons';
+import { MAX_CONTROL_FONT_SCALE } from './PillButton';
 import { PlayerTitle } from './PlayerTitle';
 import { SeekBar } from './SeekBar';
 import { TimeDisplay } from './TimeDisplay';
@@ -10,10 +11,12 @@ import { TopBar } from './TopBar';
 import { TransportButtons } from './TransportButtons';
 
 const MIN_LABELLED_WIDTH_PT = 840;
+const MIN_REGULAR_WIDTH_PT = 660;
 
 /** The controls over a video that fills the window. */
 export function LandscapeControls() {
-  const { isTablet, width } = useLayout();
+  const { isTablet, width, fontScale } = useLayout();
+  const textWidth = width / Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
   return (
     <View pointerEvents="box-none" className="flex-1 justify-between">
       <TopBar action={<RotateButton />}>
@@ -32,8 +35,8 @@ export function LandscapeControls() {
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', gap: 8 }}
           >
-            <OptionButtons />
-            <ContentsButtons hasLabels={width >= MIN_LABELLED_WIDTH_PT} />
+            <OptionButtons isCompact={textWidth < MIN_REGULAR_WIDTH_PT} />
+            <ContentsButtons hasLabels={textWidth >= MIN_LABELLED_WIDTH_PT} />
           </ScrollView>
         </View>
       </View>

@@ -14,9 +14,9 @@ const MIN_REGULAR_WIDTH_PT = 375;
 
 /** The controls below the video, within reach of the thumb. */
 export function PortraitControls() {
-  const { width, height } = useLayout();
+  const { width, height, fontScale } = useLayout();
   const isSpacious = height >= MIN_SPACIOUS_HEIGHT_PT;
-  const isCompact = width < MIN_REGULAR_WIDTH_PT;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH_PT;
   return (
     <View pointerEvents="box-none" className="flex-1 justify-between">
       <TopBar />

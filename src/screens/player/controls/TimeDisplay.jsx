@@ -38,14 +38,14 @@ export function TimeDisplay({ isStacked }) {
     );
   }
   return (
-    <View pointerEvents="none" className="flex-row items-center">
-      <Text variant="caption" className="flex-1" {...TEXT_PROPS}>
+    <View pointerEvents="none" className="flex-row items-center gap-2">
+      <Text variant="caption" className="grow" {...TEXT_PROPS}>
         {elapsed}
       </Text>
-      <Text variant="caption" color={SECONDARY_COLOR} {...TEXT_PROPS}>
+      <Text variant="caption" color={SECONDARY_COLOR} className="shrink" {...TEXT_PROPS}>
         {endTime}
       </Text>
-      <Text variant="caption" className="flex-1 text-right" {...TEXT_PROPS}>
+      <Text variant="caption" className="grow text-right" {...TEXT_PROPS}>
         {remaining}
       </Text>
     </View>

@@ -5,9 +5,11 @@ import Svg, { Circle } from 'react-native-svg';
 import { Artwork, Button, Text } from '../../../components';
 import { formatCount, formatDuration, joinDetails } from '../../../domain/format';
 import { NEXT_EPISODE_COUNTDOWN_SEC } from '../../../domain/playback/timeline';
+import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { MAX_CONTROL_FONT_SCALE } from '../controls/PillButton';
 
+const MIN_REGULAR_WIDTH_PT = 375;
 const RING_SIZE = 44;
 const RING_RADIUS = 19;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
@@ -39,11 +41,13 @@ function CountdownRing({ countdownSec }) {
 /** Offers the next episode. See useNextEpisodeOffer for the props. */
 export function NextEpisodeCard({ episode, countdownSec, canCancel }) {
   const { playback } = useServices();
+  const { width, fontScale } = useLayout();
+  const stillWidth = width / fontScale < MIN_REGULAR_WIDTH_PT ? 88 : 128;
   const duration = episode.durationSec && formatDuration(episode.durationSec);
   return (
     <View className="w-[358px] max-w-full gap-3 rounded-sheet border border-border bg-surface p-3">
       <View className="flex-row items-center gap-3">
-        <Artwork uri={episode.artworkUri} name={episode.name} shape="wide" width={128} hasName={false}>
+        <Artwork uri={episode.artworkUri} name={episode.name} shape="wide" width={stillWidth} hasName={false}>
           {countdownSec === null ? null : <CountdownRing countdownSec={countdownSec} />}
         </Artwork>
         <View className="flex-1 gap-0.5">
@@ -58,7 +62,7 @@ export function NextEpisodeCard({ episode, countdownSec, canCancel }) {
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {canCancel ? (
           <Button
             label="Cancel"
