@@ -58,3 +58,11 @@ describe('after a reset of the database', () => {
     expect(await listTitleNames(services)).toEqual(['Low Tide']);
   });
 });
+
+it('finishes the reconciliation of a launch before it stops', async () => {
+  const services = await createTestServices();
+  await importVideo(services, 'Low Tide (2021).mp4');
+  await services.resetLibrary();
+  services.importer.start();
+  expect(await listTitleNames(await restartServices(services))).toEqual(['Low Tide']);
+});

@@ -119,5 +119,11 @@ export function createImportService({ fileImporter, importReconciler, importStor
     start() {
       runInBackground(enqueue(importReconciler.reconcile));
     },
+
+    /** Resolves once no import or reconciliation is writing. */
+    stop() {
+      abortController?.abort();
+      return enqueue(() => {});
+    },
   };
 }
