@@ -9,6 +9,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { useBackgroundStart } from './hooks/useBackgroundStart';
 import { useLibraryStartup } from './hooks/useLibraryStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
@@ -19,6 +20,7 @@ const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter
 SplashScreen.preventAutoHideAsync();
 
 function AppContent({ startup }) {
+  useBackgroundStart(startup.isOpen);
   useEffect(() => {
     SplashScreen.hide();
   }, []);

@@ -1,24 +1,27 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useScreenQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 
 /** Returns the query of the download queue and the finished downloads. */
 export function useDownloads() {
   const { downloads } = useServices();
-  return useQuery({ queryKey: ['downloads', 'list'], queryFn: () => downloads.listDownloads() });
+  return useScreenQuery({ queryKey: ['downloads', 'list'], queryFn: () => downloads.listDownloads() });
 }
 
 /** Returns the query of the series that keep their next episodes downloaded. */
 export function useDownloadRules() {
   const { downloads } = useServices();
-  return useQuery({ queryKey: ['downloads', 'rules'], queryFn: () => downloads.listRules() });
+  return useScreenQuery({ queryKey: ['downloads', 'rules'], queryFn: () => downloads.listRules() });
 }
 
 /** Returns the query of the bytes that downloads and imports take, and of the free bytes. */
 export function useStorageUsage() {
   const { downloads } = useServices();
-  return useQuery({ queryKey: ['library', 'storageUsage'], queryFn: () => downloads.getStorageUsage() });
+  return useScreenQuery({
+    queryKey: ['library', 'storageUsage'],
+    queryFn: () => downloads.getStorageUsage(),
+  });
 }
 
 /** Returns `{ isActive, receivedBytes, sizeBytes }` of `downloads` together. Only an active one renders often. */

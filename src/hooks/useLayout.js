@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_RAIL_WINDOW_WIDTH = 768;
 const MIN_TABLET_HEIGHT = 500;
+const MAX_SHORT_HEIGHT = 640;
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** Width of the side rail, without the safe area. */
 export const RAIL_WIDTH = 88;
@@ -20,6 +22,8 @@ export function useLayout() {
     width,
     height,
     fontScale,
+    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    isShort: height <= MAX_SHORT_HEIGHT,
     hasRail,
     isTablet,
     isLandscape: width > height,

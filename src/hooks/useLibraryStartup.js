@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
 /**
- * Opens the library on mount, and starts background work one frame after it is open.
- * `error` is the reason why it could not be opened; `openLibrary` tries again and resolves to
- * whether it succeeded.
+ * Opens the library on mount. `error` is the reason why it could not be opened; `openLibrary` tries again and
+ * resolves to whether it succeeded.
  */
 export function useLibraryStartup(services) {
   const [result, setResult] = useState({ isOpen: false, error: null });
@@ -31,12 +30,6 @@ export function useLibraryStartup(services) {
   useEffect(() => {
     openLibrary();
   }, [openLibrary]);
-
-  useEffect(() => {
-    if (!result.isOpen) return undefined;
-    const frameId = requestAnimationFrame(() => services.start());
-    return () => cancelAnimationFrame(frameId);
-  }, [result.isOpen, services]);
 
   return { ...result, openLibrary, resetLibrary };
 }

@@ -25,8 +25,8 @@ export function useQueryClientForChanges(changes) {
       if (refetchingTopics.has(topic)) return;
       refetchingTopics.add(topic);
       while (staleTopics.delete(topic)) {
-        // Invalidation joins a first fetch that is in flight, which may have read the old rows.
-        await queryClient.cancelQueries({ queryKey: [topic], type: 'active' });
+        // A fetch that is in flight may have read the old rows, and its result would count as fresh.
+        await queryClient.cancelQueries({ queryKey: [topic] });
         await queryClient.invalidateQueries({ queryKey: [topic] });
         await new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS));
       }

@@ -1,9 +1,10 @@
-import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { listConstraints } from '../domain/search/describeCriteria';
 import { TIERS } from '../domain/tiers';
 import { SEARCH_PAGE_SIZE } from '../services/search/createSearchService';
+import { useScreenQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 import { useTitlePages } from './useTitlePages';
 
@@ -32,7 +33,7 @@ export function useSearchResults(criteria) {
 
 /** The number of titles that match `criteria`. */
 export function useResultCount(criteria) {
-  return useQuery({
+  return useScreenQuery({
     ...createCountOptions(useServices().search, criteria),
     placeholderData: keepPreviousData,
   });
@@ -50,7 +51,7 @@ export function useResultCounts(criteriaList) {
 /** What made a title match `query`, for a title whose name does not. */
 export function useMatchExplanation(titleId, query, isEnabled) {
   const { search } = useServices();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['library', 'matchExplanation', titleId, query],
     queryFn: () => search.explainMatch(titleId, query),
     enabled: isEnabled,
@@ -63,7 +64,7 @@ export function useMatchExplanation(titleId, query, isEnabled) {
 /** The library's values for a filter, narrowed by `text`. */
 export function useFilterValues(filterId, text) {
   const { search } = useServices();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['library', 'filterValues', filterId, text],
     queryFn: () => search.listFilterValues(filterId, text),
     placeholderData: keepPreviousData,
@@ -73,7 +74,7 @@ export function useFilterValues(filterId, text) {
 /** What `formatFilterValue` needs to put values into words. */
 export function useFilterContext() {
   const { search } = useServices();
-  const { data } = useQuery({ queryKey: ['library', 'sourceLabels'], queryFn: search.getSourceLabels });
+  const { data } = useScreenQuery({ queryKey: ['library', 'sourceLabels'], queryFn: search.getSourceLabels });
   return { sourceLabels: data };
 }
 
@@ -84,15 +85,15 @@ export function useConstraints(criteria) {
 
 /** The first and last year in the library. */
 export function useYearBounds() {
-  return useQuery({ queryKey: ['library', 'yearBounds'], queryFn: useServices().search.getYearBounds });
+  return useScreenQuery({ queryKey: ['library', 'yearBounds'], queryFn: useServices().search.getYearBounds });
 }
 
 /** The library's genres, commonest first. */
 export function useGenres() {
-  return useQuery({ queryKey: ['library', 'genres'], queryFn: useServices().search.listGenres });
+  return useScreenQuery({ queryKey: ['library', 'genres'], queryFn: useServices().search.listGenres });
 }
 
 /** The latest queries, the latest first. */
 export function useRecentSearches() {
-  return useQuery({ queryKey: ['recentSearches'], queryFn: useServices().recentSearches.listQueries });
+  return useScreenQuery({ queryKey: ['recentSearches'], queryFn: useServices().recentSearches.listQueries });
 }
