@@ -1,8 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
 import { useSettings } from '../hooks/useSettings';
@@ -11,28 +9,10 @@ import { useTheme } from '../theme';
 import { AppOverlays } from './AppOverlays';
 import { navigationRef } from './navigationRef';
 import { STACK_ROUTES } from './routes';
-import { SideRail } from './SideRail';
+import { renderPushedLayout, renderTabsLayout } from './screenLayouts';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
-
-function RailFrame({ children }) {
-  const { hasRail } = useLayout();
-  const hasOnboarded = useSettings((settings) => settings.hasOnboarded);
-  const isRailVisible = hasRail && hasOnboarded;
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      className="flex-1 flex-row"
-      style={{ paddingLeft: isRailVisible ? 0 : insets.left, paddingRight: insets.right }}
-    >
-      {isRailVisible ? <SideRail /> : null}
-      <View className="flex-1 overflow-hidden">{children}</View>
-    </View>
-  );
-}
-
-const renderRailFrame = ({ children }) => <RailFrame>{children}</RailFrame>;
 
 /** Makes `navigate('Tabs')` return to the existing tabs; by default it pushes a second set. */
 function extendStackRouter(stackRouter) {
@@ -70,12 +50,12 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false, animation: hasRail ? 'fade' : 'default' }}
       >
         {hasOnboarded ? (
-          <Stack.Screen name="Tabs" component={TabNavigator} layout={renderRailFrame} />
+          <Stack.Screen name="Tabs" component={TabNavigator} layout={renderTabsLayout} />
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
         {STACK_ROUTES.map(({ isImmersive, ...route }) => (
-          <Stack.Screen key={route.name} layout={isImmersive ? undefined : renderRailFrame} {...route} />
+          <Stack.Screen key={route.name} layout={isImmersive ? undefined : renderPushedLayout} {...route} />
         ))}
       </Stack.Navigator>
       <AppOverlays />

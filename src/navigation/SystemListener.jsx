@@ -22,7 +22,7 @@ function Subscriptions() {
   );
   const importDelivery = useAction(
     (delivery) => {
-      // The import's progress is shown above the tabs.
+      // The imported titles appear in the Library.
       openRoute({ name: 'Tabs', params: { screen: 'Library' } });
       return sharedFiles.importDelivery(delivery);
     },

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { BlurBackground } from '../components';
 import { useLayout } from '../hooks/useLayout';
-import { TabAccessories } from './TabAccessories';
+import { ActivityBars } from './ActivityBars';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
-/** The blurred tab bar and its accessories. Beside a side rail only the accessories remain. */
+/** The blurred tab bar below the activity bars. Beside a side rail only the activity bars remain. */
 export function TabBar({ state, navigation, insets, onHeightChange }) {
   const { hasRail } = useLayout();
 
@@ -22,13 +22,7 @@ export function TabBar({ state, navigation, insets, onHeightChange }) {
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       className="absolute inset-x-0 bottom-0"
     >
-      <View
-        pointerEvents="box-none"
-        className="w-full max-w-[560px] self-center"
-        style={{ marginBottom: hasRail ? insets.bottom : 0 }}
-      >
-        <TabAccessories />
-      </View>
+      <ActivityBars bottomInset={hasRail ? insets.bottom : 0} />
       {hasRail ? null : (
         <View className="border-t border-border" style={{ paddingBottom: Math.max(insets.bottom - 8, 4) }}>
           <BlurBackground />
