@@ -6,6 +6,7 @@ import { addVideo } from '../test/factories/library';
 import { renderApp } from '../test/renderApp';
 import { press } from '../test/screenActions';
 import { App } from './App';
+import { AppError } from './domain/AppError';
 import { navigationRef } from './navigation/navigationRef';
 
 describe('onboarding', () => {
@@ -59,6 +60,14 @@ describe('a database whose key is missing', () => {
     await press('Start over');
     expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
   });
+});
+
+it('offers no reset when a full disk keeps the library from opening', async () => {
+  const services = await createTestServices();
+  jest.spyOn(services, 'openLibrary').mockRejectedValue(new AppError('insufficientSpace', 'freeBytes=0'));
+  addCleanup(render(<App services={services} />).unmount);
+  await screen.findByText(/^This device is out of storage/);
+  expect(screen.queryByRole('button', { name: 'Start a new library' })).toBeNull();
 });
 
 it('offers a retry when a screen throws while rendering', async () => {

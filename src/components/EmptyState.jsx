@@ -3,9 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 
 const FRONT_CARD_STYLE = {
@@ -21,6 +22,9 @@ const BACK_CARD_CLASS_NAME =
 
 function Illustration({ icon }) {
   const { colors } = useTheme();
+  // The full illustration would push the action off a short screen.
+  const { isShort } = useLayout();
+  if (isShort) return <IconTile icon={icon} size={56} />;
   return (
     <View className="mb-4 h-32 w-44 items-center">
       <View className={`left-2 ${BACK_CARD_CLASS_NAME}`} style={{ transform: [{ rotate: '-14deg' }] }} />

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { FONTS, useTheme } from '../theme';
 import { Icon, IconTile } from './Icon';
 import { SwitchIndicator } from './Switch';
@@ -11,10 +12,12 @@ const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
 
 function RowContent({ icon, tint, leading, title, subtitle, status, value, isDestructive }) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
+  const hasValue = value !== undefined && value !== null;
   return (
     <>
       {leading}
-      {icon ? (
+      {icon && !hasLargeText ? (
         <IconTile icon={icon} tint={isDestructive ? 'danger' : tint} size={subtitle ? 40 : 34} />
       ) : null}
       <View className="flex-1">
@@ -38,12 +41,17 @@ function RowContent({ icon, tint, leading, title, subtitle, status, value, isDes
             </Text>
           </View>
         ) : null}
+        {hasValue && hasLargeText ? (
+          <Text variant="secondary" color="muted">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value === undefined || value === null ? null : (
+      {hasValue && !hasLargeText ? (
         <Text variant="secondary" color="muted" className="max-w-[55%] text-right">
           {value}
         </Text>
-      )}
+      ) : null}
     </>
   );
 }
@@ -55,15 +63,18 @@ function RowContent({ icon, tint, leading, title, subtitle, status, value, isDes
  */
 export function ListRow({ trailing, onPress, disabled, hasChevron = true, children, ...content }) {
   const { title, subtitle, value, isDestructive } = content;
+  const { hasLargeText } = useLayout();
+  // With large text a wide `trailing` wraps below the title.
+  const mainClassName = `flex-1 ${hasLargeText ? 'min-w-[70%]' : ''} ${ROW_CLASS_NAME}`;
   return (
     <View>
-      <View className="flex-row items-center">
+      <View className="flex-row flex-wrap items-center justify-end">
         {onPress ? (
           <Touchable
             aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
             disabled={disabled}
             onPress={onPress}
-            className={`flex-1 ${ROW_CLASS_NAME}`}
+            className={mainClassName}
           >
             <RowContent {...content} />
             {hasChevron && !trailing && !isDestructive ? (
@@ -71,11 +82,11 @@ export function ListRow({ trailing, onPress, disabled, hasChevron = true, childr
             ) : null}
           </Touchable>
         ) : (
-          <View accessible className={`flex-1 ${ROW_CLASS_NAME}`}>
+          <View accessible className={mainClassName}>
             <RowContent {...content} />
           </View>
         )}
-        {trailing ? <View className="-ml-1.5 pr-3">{trailing}</View> : null}
+        {trailing ? <View className="-ml-1.5 py-1 pr-3">{trailing}</View> : null}
       </View>
       {children ? <View className="gap-2 px-3.5 pb-3.5">{children}</View> : null}
     </View>

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One choice of a radio group. */
 export function RadioRow({ label, detail, isSelected, onPress, disabled }) {
+  const { isLandscape } = useLayout();
   return (
     <Touchable
       role="radio"
@@ -14,7 +16,7 @@ export function RadioRow({ label, detail, isSelected, onPress, disabled }) {
       disabled={disabled}
       hasHaptics
       onPress={onPress}
-      className={`min-h-12 flex-row items-center gap-3 rounded-artwork px-3 py-2 ${isSelected ? 'bg-accent-text/15' : ''}`}
+      className={`flex-row items-center gap-3 rounded-artwork px-3 py-2 ${isLandscape ? 'min-h-11' : 'min-h-12'} ${isSelected ? 'bg-accent-text/15' : ''}`}
     >
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
         <Text variant={isSelected ? 'bodyStrong' : 'body'} className="shrink">

@@ -4,12 +4,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A full-width choice among two to four options.
+ * A full-width choice among two to four options. With large text it wraps.
  * @param {{ label: string, options: { value: any, label: string }[], value: any, onChange: (value: any) => void }} props
  */
 export function SegmentedControl({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-[22px] bg-foreground/5">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-[22px] bg-foreground/5">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

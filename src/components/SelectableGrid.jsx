@@ -17,8 +17,9 @@ function getPosterColumnCount(width) {
 }
 
 function useGridMetrics(shape, endInset = 0) {
-  const { contentWidth, pageInset } = useLayout();
-  const posterColumnCount = getPosterColumnCount(contentWidth);
+  const { contentWidth, pageInset, hasLargeText } = useLayout();
+  // Large text needs wider cards for its captions.
+  const posterColumnCount = getPosterColumnCount(contentWidth) - (hasLargeText ? 1 : 0);
   const columnCount = shape === 'wide' ? Math.ceil(posterColumnCount / 2) : posterColumnCount;
   const cardWidth = Math.floor((contentWidth - 2 * pageInset - endInset + GAP) / columnCount - GAP);
   return { columnCount, cardWidth, pageInset };

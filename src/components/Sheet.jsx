@@ -10,6 +10,7 @@ import { ThemeScope, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useSheetPresence } from './useSheetPresence';
+import { useSheetQueue } from './useSheetQueue';
 
 const RADIUS = 20;
 const SIDE_WIDTH = 360;
@@ -29,6 +30,8 @@ function usePlacement() {
   }
   if (isLandscape) {
     return {
+      // A video stays watchable beside it.
+      scrimOpacity: 0.25,
       container: { alignItems: 'flex-end' },
       panel: {
         flex: 1,
@@ -51,7 +54,7 @@ function usePlacement() {
 
 function SheetPanel({ progress, onClose, title, action, footer, isScrollable = true, children }) {
   const { colors } = useTheme();
-  const { container, panel, offset, isDraggable = false } = usePlacement();
+  const { container, panel, offset, isDraggable = false, scrimOpacity = 0.6 } = usePlacement();
   const dragY = useSharedValue(0);
   const dragGesture = Gesture.Pan()
     .enabled(isDraggable)
@@ -61,7 +64,7 @@ function SheetPanel({ progress, onClose, title, action, footer, isScrollable = t
       if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
       dragY.set(withTiming(0));
     });
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value * scrimOpacity }));
   const motionStyle = useAnimatedStyle(() => ({
     opacity: Math.max(offset.opacity, progress.value),
     transform: [
@@ -73,7 +76,7 @@ function SheetPanel({ progress, onClose, title, action, footer, isScrollable = t
   return (
     <View style={[{ flex: 1 }, container]}>
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black/60" />
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -83,7 +86,13 @@ function SheetPanel({ progress, onClose, title, action, footer, isScrollable = t
           <View collapsable={false} className="pb-1 pl-4 pr-2 pt-2">
             {isDraggable ? <View className="h-1 w-9 self-center rounded-full bg-muted/40" /> : null}
             <View className="min-h-12 flex-row items-center gap-1">
-              <Text role="heading" variant="title" numberOfLines={3} className="flex-1 py-1">
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.4}
+                className="flex-1 py-1"
+              >
                 {title}
               </Text>
               {action}
@@ -115,7 +124,8 @@ function SheetPanel({ progress, onClose, title, action, footer, isScrollable = t
  */
 export function Sheet({ isOpen, onClosed, ...panelProps }) {
   const { isMounted, progress } = useSheetPresence(isOpen, onClosed);
-  if (!isMounted) return null;
+  const isPresented = useSheetQueue(isMounted);
+  if (!isPresented) return null;
   return (
     <Modal
       transparent

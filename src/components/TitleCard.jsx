@@ -23,7 +23,7 @@ const BLANK_LINE = '\u00A0';
 export function CardCaption({ name, detail, isDimmed }) {
   return (
     <View className="pt-2">
-      <Text variant="label" color={isDimmed ? 'muted' : 'foreground'} numberOfLines={1}>
+      <Text variant="label" color={isDimmed ? 'muted' : 'foreground'} numberOfLines={1} className="text-left">
         {name}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1}>

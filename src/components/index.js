@@ -38,6 +38,7 @@ export { SearchField, TextField } from './TextField';
 export { TitleBadges } from './TitleBadges';
 export { CardCaption, TitleCard, TitleCardSkeleton } from './TitleCard';
 export { TitleGrid } from './TitleGrid';
+export { TitleHeading } from './TitleHeading';
 export { TitlePlayButton } from './TitlePlayButton';
 export { ROW_CARD_WIDTHS, TitleRow } from './TitleRow';
 export { ToastProvider } from './ToastProvider';

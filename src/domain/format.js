@@ -44,6 +44,11 @@ export function formatEpisodeCode({ seasonNumber, episodeNumber }) {
   return `S${seasonNumber} E${episodeNumber}`;
 }
 
+/** Formats a season's number as "Season 2", or as "Specials" for 0. */
+export function formatSeasonName(seasonNumber) {
+  return seasonNumber === 0 ? 'Specials' : `Season ${seasonNumber}`;
+}
+
 /** Joins the truthy `parts` with middle dots. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');

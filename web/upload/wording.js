@@ -32,6 +32,10 @@ function describeError({ code, requiredBytes, freeBytes, maxBytes }) {
       return 'Kinora can’t use this kind of file.';
     case 'fileUnreadable':
       return 'This file was moved or changed. Add it again.';
+    case 'invalidNfo':
+      return 'This NFO holds no movie or episode details.';
+    case 'damagedImage':
+      return 'This picture is damaged, or isn’t a picture.';
     case 'damagedMedia':
     case 'unsupportedContainer':
       return 'This file is damaged, or isn’t a video.';

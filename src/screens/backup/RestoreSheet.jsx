@@ -8,7 +8,7 @@ export function RestoreSheet({ backup: { createdAt, content }, ...sheetProps }) 
     <ConfirmSheet
       {...sheetProps}
       title={`Restore the backup of ${format(createdAt, 'd MMM yyyy')}?`}
-      message="It is added to what’s here. Nothing is removed, and newer progress on this device is kept."
+      message="It is added to what’s here, and newer progress on this device is kept. No file is deleted; videos that you had removed from a source are hidden again."
       confirmLabel="Restore"
       errorMessage="The restore didn’t finish. Free up some space and try again."
     >

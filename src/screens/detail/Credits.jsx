@@ -8,7 +8,7 @@ function useOpenSearch() {
   return (params) => navigation.navigate('Tabs', { screen: 'Search', params });
 }
 
-function Person({ name, role }) {
+function PersonButton({ name, role }) {
   const openSearch = useOpenSearch();
   return (
     <Touchable
@@ -41,7 +41,7 @@ export function CastRow({ detail: { castMembers, directors }, bleed = 0 }) {
         horizontal
         data={people}
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => <Person {...item} />}
+        renderItem={({ item }) => <PersonButton {...item} />}
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -bleed }}
         contentContainerStyle={{ paddingHorizontal: Math.max(0, bleed - 10), gap: 2 }}

@@ -20,7 +20,7 @@ import { EpisodeDownloadButton } from '../downloads/EpisodeDownloadButton';
 /** Episodes without a still show different crops of the series' backdrop. */
 const CROP_ORIGINS = ['50% 75%', '20% 45%', '50% 25%', '80% 60%', '35% 90%'];
 
-function nameEpisode({ episodeNumber, airDate, name }) {
+function formatEpisodeName({ episodeNumber, airDate, name }) {
   if (episodeNumber === null) return name ?? airDate;
   return name ? `${episodeNumber}. ${name}` : `Episode ${episodeNumber}`;
 }
@@ -35,7 +35,7 @@ export function EpisodeRow({ detail, episode, onOpenSheet }) {
   const playFile = usePlayFile();
   const layout = useLayout();
   const { file, seen, positionSec } = episode;
-  const name = nameEpisode(episode);
+  const name = formatEpisodeName(episode);
   const progress = { positionSec, durationSec: file.durationSec };
   const timeLeft = describeTimeLeft(progress);
   const status =

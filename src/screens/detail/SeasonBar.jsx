@@ -2,10 +2,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 
 import { Icon, PillToggles, Text, Touchable } from '../../components';
+import { formatSeasonName } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-
-const nameSeason = (seasonNumber) => (seasonNumber === 0 ? 'Specials' : `Season ${seasonNumber}`);
 
 /** The season pills, and the seen count of `season`, which marks the whole season when pressed. */
 export function SeasonBar({ seasons, season, onChange }) {
@@ -27,14 +26,14 @@ export function SeasonBar({ seasons, season, onChange }) {
           label="Season"
           options={seasons.map((option) => ({
             value: option.seasonNumber,
-            label: nameSeason(option.seasonNumber),
+            label: formatSeasonName(option.seasonNumber),
           }))}
           value={seasonNumber}
           onChange={onChange}
         />
       </View>
       <Touchable
-        aria-label={`${countLabel}. Mark ${nameSeason(seasonNumber)} ${isSeen ? 'unseen' : 'seen'}`}
+        aria-label={`${countLabel}. Mark ${formatSeasonName(seasonNumber)} ${isSeen ? 'unseen' : 'seen'}`}
         hasHaptics
         onPress={toggleSeen.run}
         className="min-h-11 flex-row items-center gap-1.5 pl-1"

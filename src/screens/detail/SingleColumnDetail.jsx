@@ -47,8 +47,8 @@ export function SingleColumnDetail({ detail, season, onChangeSeason, onOpenSheet
               fadeHeight={BACKDROP_OVERLAP + 100}
               scrollY={scrollY}
             />
-            <TitleSummary detail={detail} />
-            <Overview text={detail.overview} isCollapsible />
+            <TitleSummary detail={detail} width={contentWidth - 2 * pageInset} />
+            <Overview detail={detail} isCollapsible />
             {season ? <SeasonBar seasons={detail.seasons} season={season} onChange={onChangeSeason} /> : null}
           </View>
         }

@@ -5,23 +5,22 @@ import Heart from 'lucide-react-native/icons/heart';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 
-import { Artwork, Banner, LabelledAction, Text, TitleBadges, TitlePlayButton } from '../../components';
+import {
+  Artwork,
+  Banner,
+  LabelledAction,
+  Text,
+  TitleBadges,
+  TitleHeading,
+  TitlePlayButton,
+} from '../../components';
 import { describeResumeOrigin, describeTitle } from '../../domain/describeTitle';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { DownloadAction } from '../downloads/DownloadAction';
 
-const MAX_DISPLAY_WORD_LENGTH = 11;
-const MAX_DISPLAY_NAME_LENGTH = 22;
-
-/** A long name or word is set smaller, so that it does not break beside the poster. */
-function fitsDisplaySize(name) {
-  return (
-    name.length <= MAX_DISPLAY_NAME_LENGTH &&
-    name.split(' ').every((word) => word.length <= MAX_DISPLAY_WORD_LENGTH)
-  );
-}
+const POSTER_GAP = 16;
 
 function ActionRow({ detail }) {
   const navigation = useNavigation();
@@ -61,15 +60,15 @@ function ActionRow({ detail }) {
   );
 }
 
-/** The poster, name and badges, the Play button and the row of actions. */
-export function TitleSummary({ detail }) {
-  const { width, isTablet } = useLayout();
-  const isNarrow = width < 360;
-  const phonePosterWidth = isNarrow ? 80 : 96;
+/** The poster, name and badges, the Play button and the row of actions, in a column of `width`. */
+export function TitleSummary({ detail, width }) {
+  const { isTablet } = useLayout();
+  const phonePosterWidth = width < 320 ? 80 : 96;
+  const posterWidth = isTablet ? 120 : phonePosterWidth;
   const origin = describeResumeOrigin(detail.resume);
   return (
     <View className="gap-3">
-      <View className="mb-1 flex-row items-end gap-4">
+      <View className="mb-1 flex-row items-end" style={{ gap: POSTER_GAP }}>
         <View
           accessible
           role="img"
@@ -82,13 +81,11 @@ export function TitleSummary({ detail }) {
             name={detail.name}
             hasName={false}
             radius={12}
-            width={isTablet ? 120 : phonePosterWidth}
+            width={posterWidth}
           />
         </View>
         <View className="flex-1 gap-1.5">
-          <Text role="heading" variant={fitsDisplaySize(detail.name) && !isNarrow ? 'display' : 'title'}>
-            {detail.name}
-          </Text>
+          <TitleHeading name={detail.name} width={width - posterWidth - POSTER_GAP} />
           <Text variant="secondary" color="muted">
             {describeTitle(detail)}
           </Text>

@@ -46,8 +46,8 @@ export function TwoColumnDetail({ detail, season, onChangeSeason, onOpenSheet })
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{ ...columnStyle, paddingTop: summaryTop, gap: 14 }}
           >
-            <TitleSummary detail={detail} />
-            <Overview text={detail.overview} isCollapsible={Boolean(season)} />
+            <TitleSummary detail={detail} width={LEFT_COLUMN_WIDTH - 2 * pageInset} />
+            <Overview detail={detail} isCollapsible={Boolean(season)} />
             {season ? castAndFiles : null}
           </ScrollView>
         </View>

@@ -1,11 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Banner, Button, ListGroup, ListRow, SegmentedControl, Sheet, Text } from '../../components';
 import { KEEP_COUNTS, listSeasonFiles } from '../../domain/downloadRules';
-import { formatBytes, formatCount, joinDetails } from '../../domain/format';
+import { formatBytes, formatCount, formatSeasonName, joinDetails } from '../../domain/format';
 import { useDownloadRules } from '../../hooks/useDownloads';
 import { useServices } from '../../hooks/useServices';
-import { useMutation } from '@tanstack/react-query';
 import { DownloadGlyph } from './DownloadGlyph';
 import { describeQueueError, STATUS_LABELS } from './downloadWording';
 import { useFileDownloads } from './useFileDownloads';
@@ -14,7 +14,7 @@ const KEEP_OPTIONS = KEEP_COUNTS.map((value) => ({ value, label: value === 0 ? '
 
 function SeasonRow({ season, onDownload }) {
   const { status, progress, missingFiles } = useFileDownloads(listSeasonFiles(season));
-  const name = season.seasonNumber === 0 ? 'Specials' : `Season ${season.seasonNumber}`;
+  const name = formatSeasonName(season.seasonNumber);
   if (missingFiles.length === 0) {
     return (
       <ListRow

@@ -16,6 +16,7 @@ const SEARCH_DELAY_MS = 250;
 const KIND_LABELS = { movie: 'Movie', series: 'Series' };
 
 function Results({ results, text, onChoose, onEdit, isDisabled }) {
+  const { canSearchOnline } = useServices().fixMatch;
   useAnnouncement(results.data && formatCount(results.data.length, 'result'));
   if (text === '')
     return (
@@ -40,7 +41,11 @@ function Results({ results, text, onChoose, onEdit, isDisabled }) {
       <EmptyState
         icon={SearchX}
         title="No results"
-        message="Try fewer words, or enter the details yourself."
+        message={
+          canSearchOnline
+            ? 'Try fewer words, or enter the details yourself.'
+            : 'Search for another title in your library to move these videos there, or enter the details yourself.'
+        }
         actionLabel="Enter details"
         onAction={onEdit}
       />

@@ -60,7 +60,7 @@ export function NeedsMatchScreen({ navigation }) {
         )}
         ListHeaderComponent={
           <Text color="muted" className="py-3">
-            These play as usual. Choose one to find its poster and details.
+            These play as usual. Choose one to correct its name, poster and details.
           </Text>
         }
         onEndReached={() => titles.hasNextPage && titles.fetchNextPage({ cancelRefetch: false })}

@@ -6,7 +6,7 @@ import { Button, IconTile, ProgressBar, Text } from '../../components';
 import { getFileName } from '../../domain/paths';
 import { useServices } from '../../hooks/useServices';
 
-/** The running import with its Cancel button, above the tabs. */
+/** The running import with its Cancel button. */
 export function ImportProgressBar() {
   const { importer } = useServices();
   const progress = useStore(importer.store, (state) => state.progress);

@@ -9,6 +9,10 @@ export function describeImportFailure({ code, details }) {
       return 'This file isn’t in a video format that Kinora can read.';
     case 'damagedMedia':
       return 'This file is damaged or incomplete.';
+    case 'invalidNfo':
+      return 'This NFO holds no movie or episode details.';
+    case 'damagedImage':
+      return 'This picture is damaged, or isn’t a picture.';
     case 'insufficientSpace':
       return details?.sizeBytes
         ? `Not enough space. It needs ${formatBytes(details.sizeBytes)} and ${formatBytes(details.freeBytes)} is free.`

@@ -39,7 +39,7 @@ function AddOption({ icon, tint, title, subtitle, isPrimary, onPress }) {
 export function EmptyLibrary() {
   const navigation = useNavigation();
   const insets = useScreenInsets();
-  const { height, hasRail, pageInset } = useLayout();
+  const { height, isShort, hasRail, pageInset } = useLayout();
   const [isChoosingPicker, setIsChoosingPicker] = useState(false);
   return (
     <View className="flex-1 bg-background">
@@ -60,7 +60,7 @@ export function EmptyLibrary() {
         )}
         <View className="w-full max-w-[440px] grow justify-center gap-3 self-center">
           <ReconnectBanner className="mt-4" />
-          {height > 640 ? <EmptyLibraryIllustration width={Math.min(340, height * 0.35)} /> : null}
+          {isShort ? null : <EmptyLibraryIllustration width={Math.min(340, height * 0.35)} />}
           <View className="gap-2 py-3">
             <Text role="heading" variant="display" className="text-center">
               Add videos

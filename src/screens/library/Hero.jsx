@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Backdrop, IconButton, Text, TitleBadges, TitlePlayButton } from '../../components';
+import { Backdrop, IconButton, Text, TitleBadges, TitleHeading, TitlePlayButton } from '../../components';
 import { describeResumeOrigin, describeTitle } from '../../domain/describeTitle';
 import { joinDetails } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
@@ -68,6 +68,7 @@ export function Hero({ title, scrollY }) {
   const height = useHeroHeight();
   // Long names and large text reach further up, and the fade follows them.
   const [textHeight, setTextHeight] = useState(120);
+  const textWidth = hasRail ? Math.max(340, contentWidth * 0.38) : contentWidth - 2 * pageInset;
   const backdropProps = hasRail
     ? { width: contentWidth * 0.8, height: height + 90, fadeHeight: 190, fadeWidth: contentWidth * 0.48 }
     : { width: contentWidth, height, fadeHeight: textHeight * 1.5 + 40 };
@@ -80,11 +81,9 @@ export function Hero({ title, scrollY }) {
       <View
         onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
         className="gap-1"
-        style={{ maxWidth: hasRail ? Math.max(340, contentWidth * 0.38) : undefined }}
+        style={{ width: textWidth }}
       >
-        <Text role="heading" variant="display" numberOfLines={2}>
-          {title.name}
-        </Text>
+        <TitleHeading name={title.name} width={textWidth} numberOfLines={3} />
         <Text variant="secondary" numberOfLines={2}>
           {joinDetails(describeTitle(title), describeResumeOrigin(title.resume))}
         </Text>

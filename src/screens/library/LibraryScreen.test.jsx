@@ -125,7 +125,7 @@ describe('See all', () => {
     await renderApp({ route, prepare: addMovies(['Alder', 'Cedar']) });
     await press('Sort: Newest');
     await press('A to Z', 'radio');
-    const index = await screen.findByRole('slider', { name: 'Jump to letter' });
+    const index = await screen.findByRole('adjustable', { name: 'Jump to letter' });
     await act(async () =>
       fireEvent(index, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
     );

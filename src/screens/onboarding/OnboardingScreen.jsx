@@ -47,7 +47,10 @@ export function OnboardingScreen() {
   const isMotionReduced = useReducedMotion();
   const pager = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const pages = getOnboardingPages({ hasOnlineLookups: fixMatch.canSearchOnline });
+  const pages = getOnboardingPages({
+    hasOnlineLookups: fixMatch.canSearchOnline,
+    hasAccounts: api.isConfigured,
+  });
   const pageWidth = windowWidth - insets.left - insets.right;
   const isLastPage = pageIndex === pages.length - 1;
 

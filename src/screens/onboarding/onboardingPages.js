@@ -46,8 +46,8 @@ const PLAYER_PAGE = {
   ],
 };
 
-/** Returns the pages. The last is the privacy summary, which mentions lookups only if there are any. */
-export function getOnboardingPages({ hasOnlineLookups }) {
+/** Returns the pages. The last is the privacy summary, which mentions lookups and sign-in only if they exist. */
+export function getOnboardingPages({ hasOnlineLookups, hasAccounts }) {
   const privacyPage = {
     title: 'Your videos\nstay yours',
     icon: ShieldCheck,
@@ -66,7 +66,12 @@ export function getOnboardingPages({ hasOnlineLookups }) {
           : 'Your videos are never sent to us.',
       },
       { icon: EyeOff, tint: 'teal', title: 'No tracking', text: 'And no personalised ads, ever.' },
-      { icon: KeyRound, tint: 'amber', title: 'No account needed', text: 'Sign in only for sync and Pro.' },
+      {
+        icon: KeyRound,
+        tint: 'amber',
+        title: 'No account needed',
+        text: hasAccounts ? 'Sign in only for sync and Pro.' : 'Add your videos and press play.',
+      },
     ],
   };
   return [LIBRARY_PAGE, PLAYER_PAGE, privacyPage];

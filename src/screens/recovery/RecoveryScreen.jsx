@@ -10,9 +10,13 @@ const MESSAGES = {
   databaseKeyMissing:
     'The key that unlocks your library isn’t on this device. This can happen after restoring a backup. Your videos are still here.',
   databaseTooNew: 'Your library was saved by a newer version of Kinora. Update the app to open it.',
-  databaseUnreadable:
-    'Your library couldn’t be read. Your videos are still here. Check that the device has free space, then try again.',
+  databaseUnreadable: 'Your library couldn’t be read. Your videos are still here. Try again.',
+  insufficientSpace:
+    'This device is out of storage. Your library and progress are safe. Free up some space, then try again.',
 };
+
+/** After any other error the library is intact, and a reset would discard it for nothing. */
+const RESETTABLE_ERROR_CODES = ['databaseKeyMissing', 'databaseTooNew', 'databaseUnreadable'];
 
 /** Shown when the database cannot be opened. It is replaced only after the viewer confirms. */
 export function RecoveryScreen({ error, onRetry, onReset }) {
@@ -29,13 +33,15 @@ export function RecoveryScreen({ error, onRetry, onReset }) {
         message={MESSAGES[error.code] ?? MESSAGES.databaseUnreadable}
         onRetry={retry.run}
       >
-        <Button label="Start a new library" variant="text" onPress={() => setIsConfirming(true)} />
+        {RESETTABLE_ERROR_CODES.includes(error.code) ? (
+          <Button label="Start a new library" variant="text" onPress={() => setIsConfirming(true)} />
+        ) : null}
       </ErrorState>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Start a new library?"
-        message="Your videos are kept. Progress, lists, sources and settings start over, and the old library is set aside, not erased."
+        message="Videos that you imported or uploaded are kept, and nothing changes in your folders or on your servers. Downloads and posters you picked are deleted. Progress, lists, sources and settings start over; a backup or sync can bring them back."
         confirmLabel="Start over"
         isDestructive
         onConfirm={onReset}

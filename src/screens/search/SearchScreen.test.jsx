@@ -68,7 +68,7 @@ it('updates the count when a screen reader raises the rating', async () => {
   await press('button', 'Filters');
   await screen.findByRole('button', { name: 'Show 2 results' });
 
-  fireEvent(screen.getByRole('slider', { name: 'Lowest rating' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Lowest rating' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -24,6 +24,14 @@ const GAP = 12;
 const MIN_TILE_WIDTH = 220;
 const SKELETON_TILE_COUNT = 8;
 
+/** Offered in place of genres, which a library without NFO files lacks. */
+const SUGGESTED_FILTERS = [
+  { label: 'Movies', filters: { kind: 'movie' } },
+  { label: 'Series', filters: { kind: 'series' } },
+  { label: 'Unseen', filters: { watchState: 'unseen' } },
+  { label: 'In progress', filters: { watchState: 'inProgress' } },
+];
+
 function RecentSearches({ onSearch }) {
   const { data: queries = [] } = useRecentSearches();
   const clearing = useAction(useServices().recentSearches.clearQueries);
@@ -55,7 +63,7 @@ function RecentSearches({ onSearch }) {
   );
 }
 
-function NoGenres() {
+function NoGenres({ onSearch }) {
   const navigation = useNavigation();
   const titleCount = useResultCount(EMPTY_CRITERIA);
   if (titleCount.isPending) return null;
@@ -71,8 +79,14 @@ function NoGenres() {
     <EmptyState
       icon={Search}
       title="Find anything"
-      message="Type part of a name, an episode or a file name, or use the filters."
-    />
+      message="Type part of a name, an episode or a file name, or start from one of these."
+    >
+      <View className="mt-2 flex-row flex-wrap justify-center gap-x-2">
+        {SUGGESTED_FILTERS.map(({ label, filters }) => (
+          <Chip key={label} label={label} onPress={() => onSearch({ ...EMPTY_CRITERIA, filters })} />
+        ))}
+      </View>
+    </EmptyState>
   );
 }
 
@@ -84,7 +98,7 @@ function Genres({ onSearch }) {
   const gridStyle = { flexDirection: 'row', flexWrap: 'wrap', gap: GAP };
 
   if (genres.isError) return <ErrorState title="Couldn’t load your genres" onRetry={genres.refetch} />;
-  if (genres.data?.length === 0) return <NoGenres />;
+  if (genres.data?.length === 0) return <NoGenres onSearch={onSearch} />;
   return (
     <View className="gap-1">
       <SectionHeader title="Browse by genre" />

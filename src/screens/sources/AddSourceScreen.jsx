@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { ActivityIndicator, View } from 'react-native';
@@ -18,6 +17,8 @@ const SUBTITLES = {
   server: 'NAS, Nextcloud or rclone',
   device: 'Play in place, with no copy',
 };
+
+const CLOUD_HINT = 'Cloud storage connects here too, with its own WebDAV address or through rclone.';
 
 function ProviderRow({ provider, isLocked, isPending, onPress }) {
   const { colors } = useTheme();
@@ -86,7 +87,9 @@ export function AddSourceScreen() {
         <Banner tone="danger" title={describeConnectionError(authorization.error)} />
       ) : null}
       {cloudRows.length > 0 ? <ListGroup title="Cloud">{cloudRows}</ListGroup> : null}
-      <ListGroup title="Network server">{renderProviders('server')}</ListGroup>
+      <ListGroup title="Network server" footer={cloudRows.length > 0 ? undefined : CLOUD_HINT}>
+        {renderProviders('server')}
+      </ListGroup>
       <ListGroup title="This device">
         {renderProviders('device')}
         <ListRow

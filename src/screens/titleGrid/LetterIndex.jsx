@@ -47,7 +47,7 @@ export function LetterIndex({ entries, onSelect }) {
       ) : null}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuemin={0}
         aria-valuemax={entries.length - 1}

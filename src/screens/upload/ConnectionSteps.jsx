@@ -8,6 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { FONTS } from '../../theme';
 
 const SCHEME = 'http://';
+const COMPACT_QR_CODE_SIZE = 112;
 const QR_CODE_SIZE = 152;
 const NARROW_WIDTH = 360;
 
@@ -77,10 +78,15 @@ function CodeDigits({ code }) {
 
 /** The QR code, the address and the six-digit code. The QR code carries the code, so scanning signs in. */
 export function ConnectionSteps({ server: { origin, code, isLocked }, path = '', isWide, onRenewCode }) {
+  const { isShort } = useLayout();
   const signInUrl = `${origin}${path || '/'}#code=${code}`;
   return (
     <View className={isWide ? 'flex-row items-center gap-6 p-6' : 'gap-4 p-4'}>
-      <QrCode value={signInUrl} label="QR code of the address" size={QR_CODE_SIZE} />
+      <QrCode
+        value={signInUrl}
+        label="QR code of the address"
+        size={isShort ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE}
+      />
       <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
         <Step number={1} instruction="Scan, or open in a browser on this Wi-Fi">
           <Address address={`${origin}${path}`} signInUrl={signInUrl} />

@@ -38,7 +38,7 @@ function Thumb({ label, value, min, max, step, offset, pointsPerUnit, isOnTop, o
         accessible
         collapsable={false}
         tabIndex={0}
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={String(value)}
         // Native accessibility values are integers, so they count steps.
