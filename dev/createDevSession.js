@@ -4,6 +4,7 @@ import { createServices } from '../src/services/createServices';
 import { createCoreDevAdapters } from './createCoreDevAdapters';
 import { createDevControls } from './createDevControls';
 import { DEV_ADAPTER_FACTORIES } from './featureDevAdapters';
+import { removeFakeProviders } from './removeFakeProviders';
 import { importSampleLibrary } from './sample/importSampleLibrary';
 
 /**
@@ -26,6 +27,7 @@ export function createDevSession({ hostPromise, isBrowser }) {
   const store = createStore(() => ({ instance: null }));
   let instanceCount = 0;
   let restoreSampleLibrary;
+  let hasFakeProviders = true;
 
   async function createInstance() {
     const host = await hostPromise;
@@ -34,6 +36,7 @@ export function createDevSession({ hostPromise, isBrowser }) {
     for (const createAdapters of [createCoreDevAdapters, ...DEV_ADAPTER_FACTORIES]) {
       adapters = { ...adapters, ...(await createAdapters({ adapters, controls, isBrowser })) };
     }
+    if (!hasFakeProviders) adapters = removeFakeProviders(adapters);
     instanceCount += 1;
     return { id: instanceCount, services: createServices(adapters), controls, adapters };
   }
@@ -49,16 +52,20 @@ export function createDevSession({ hostPromise, isBrowser }) {
   async function writeLibrary(library) {
     const { services, adapters } = await createInstance();
     await services.openLibrary();
-    await services.settings.update({ hasOnboarded: library !== 'fresh' });
+    await services.settings.update({ hasOnboarded: library === 'sample' || library === 'empty' });
     if (library === 'sample') await importSampleLibrary(services, adapters.fileSystem);
     await services.stop();
   }
 
-  /** Erases the storage and starts with the library `sample`, `empty` or `fresh` (not onboarded). */
+  /**
+   * Erases the storage and starts with the library `sample`, `empty`, `fresh` (not onboarded) or `release` (fresh,
+   * and without the fake providers until the next install or reload).
+   */
   async function install(library) {
     const host = await hostPromise;
     await stopInstance();
     await host.eraseStorage();
+    hasFakeProviders = library !== 'release';
     if (library === 'sample' && restoreSampleLibrary) {
       restoreSampleLibrary();
     } else {

@@ -65,6 +65,10 @@ export function DevMenu({ controls, services, onInstall }) {
               </Text>
               <MenuButton label="Fresh install" onPress={() => closeAndRun(() => onInstall('fresh'))} />
               <MenuButton
+                label="Fresh install without fake providers"
+                onPress={() => closeAndRun(() => onInstall('release'))}
+              />
+              <MenuButton
                 label="Reinstall the sample library"
                 onPress={() => closeAndRun(() => onInstall('sample'))}
               />

@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero height FlashList would render every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script>
       window.sqliteModule = import('/sqlite/index.mjs').then((module) => module.default());

@@ -1,3 +1,5 @@
+import { openPausedPlayer } from '../support/player';
+
 async function openDetail(app, name) {
   await app.navigate('Detail', { titleId: await app.findTitleId(name) });
   await app.page.getByRole('button', { name: 'Fix match' }).waitFor();
@@ -9,6 +11,15 @@ async function openFixMatch(app) {
 }
 
 export const scenes = [
+  {
+    name: 'detail-mini-player',
+    async open(app) {
+      await openPausedPlayer(app, 'Salt Road');
+      await app.page.getByRole('button', { name: 'Mini player' }).click();
+      await app.navigate('Detail', { titleId: await app.findTitleId('Tin Harbor') });
+      await app.page.getByRole('button', { name: 'Fix match' }).waitFor();
+    },
+  },
   {
     name: 'detail-movie',
     viewports: ['phone', 'small', 'tablet', 'landscape'],
