@@ -8,6 +8,7 @@ import { Card, Icon, ListRow, Text, Touchable } from '../../components';
 import { joinDetails } from '../../domain/format';
 import { TRIAL_DURATION_DAYS } from '../../domain/tiers';
 import { useEntitlement, useNow, useSession } from '../../hooks/useAccount';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { AccentGradient } from './AccentGradient';
 import { AccountAvatar } from './AccountAvatar';
@@ -49,10 +50,11 @@ function PlanStrip() {
 
 function SignedInRow({ account }) {
   const navigation = useNavigation();
+  const { hasLargeText } = useLayout();
   const { summary } = useSyncSummary();
   return (
     <ListRow
-      leading={<AccountAvatar account={account} size={AVATAR_SIZE} />}
+      leading={hasLargeText ? null : <AccountAvatar account={account} size={AVATAR_SIZE} />}
       title={addLineBreakHint(getAccountName(account))}
       subtitle={summary.text}
       status={summary.status}

@@ -14,7 +14,7 @@ import { enterText, press } from '../../../test/screenActions';
 const PRO = createEntitlement({ tier: 'pro' });
 
 /** Presses the last button with this name, which is that of the open sheet. */
-async function confirm(name) {
+async function confirmSheet(name) {
   await screen.findByRole('button', { name: 'Cancel' });
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
@@ -45,7 +45,7 @@ describe('Account', () => {
   it('asks again before it signs out with unsent changes', async () => {
     await renderWithUnsentChange('Account');
     await press('Sign out');
-    await confirm('Sign out');
+    await confirmSheet('Sign out');
     await screen.findByText('1 change couldn’t be sent');
     await press('Sign out anyway');
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
@@ -54,7 +54,7 @@ describe('Account', () => {
   it('deletes the account after a confirmation', async () => {
     const { backend } = await renderWithBackend('Account', { handlers: { 'DELETE /account': () => {} } });
     await press('Delete account');
-    await confirm('Delete account');
+    await confirmSheet('Delete account');
     await screen.findByText('Your account was deleted.');
     expect(backend.listRequests('DELETE /account')).toHaveLength(1);
   });
@@ -102,7 +102,7 @@ describe('Devices', () => {
     await renderDevices([createLinkedDevice('iPad'), createLinkedDevice('Phone', { isCurrent: true })], 5);
     await screen.findByText('Last seen 2 hours ago');
     await press('Unlink iPad');
-    await confirm(/^Unlink$/);
+    await confirmSheet(/^Unlink$/);
     expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
   });
 
@@ -168,14 +168,14 @@ describe('Family sharing', () => {
       members: [{ id: 'sam', email: 'sam@example.com', joinedAt: new Date().toISOString() }],
     });
     await press('Remove sam@example.com');
-    await confirm(/^Remove$/);
+    await confirmSheet(/^Remove$/);
     await waitFor(() => expect(backend.listRequests('DELETE /family/members/sam')).toHaveLength(1));
   });
 
   it('leaves a family after a confirmation', async () => {
     const { backend } = await renderFamily({ owner: { email: 'sam@example.com' } });
     await press('Leave family');
-    await confirm(/^Leave$/);
+    await confirmSheet(/^Leave$/);
     await waitFor(() => expect(backend.listRequests('DELETE /family/membership')).toHaveLength(1));
   });
 });

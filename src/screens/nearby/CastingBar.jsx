@@ -9,7 +9,7 @@ import { useCast } from '../../hooks/useCast';
 import { usePlayHere, useSendCommand } from './useCastControls';
 import { describeCastState, getCastProgress, isCastInterrupted } from './wording';
 
-/** The current cast above the tabs. It opens the remote. */
+/** The current cast at the bottom of the screen. It opens the remote. */
 export function CastingBar() {
   const navigation = useNavigation();
   const cast = useCast();

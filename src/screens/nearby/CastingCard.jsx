@@ -15,7 +15,7 @@ const NARROW_WINDOW_WIDTH = 360;
 export function CastingCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { width } = useLayout();
+  const { width, hasLargeText } = useLayout();
   const cast = useCast();
   if (!cast) return null;
 
@@ -27,7 +27,7 @@ export function CastingCard() {
       end={{ x: 1, y: 1 }}
       style={{ borderRadius: 16, borderWidth: 1, borderColor: withAlpha(colors.accentText, 0.4) }}
     >
-      <View className="flex-row items-center gap-3 p-3">
+      <View className={`gap-3 p-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
         <Artwork
           uri={media.backdropUri}
           name={media.name}
@@ -38,7 +38,7 @@ export function CastingCard() {
         >
           <ProgressBar progress={getCastProgress(cast)} isOnArtwork className="absolute inset-x-0 bottom-0" />
         </Artwork>
-        <View accessible className="flex-1">
+        <View accessible className={hasLargeText ? '' : 'flex-1'}>
           <View className="flex-row items-center gap-1.5">
             <Icon icon={Cast} size={14} />
             <Text variant="caption" className="shrink">

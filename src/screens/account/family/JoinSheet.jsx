@@ -26,7 +26,7 @@ export function JoinSheet({ isOpen, onClose }) {
     setErrorMessage(null);
   }
 
-  function submit() {
+  function submitCode() {
     if (join.isPending) return;
     const code = parseInviteCode(text);
     if (code) join.mutate(code);
@@ -38,7 +38,7 @@ export function JoinSheet({ isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title="Join a family"
-      footer={<Button label="Join" isLoading={join.isPending} onPress={submit} />}
+      footer={<Button label="Join" isLoading={join.isPending} onPress={submitCode} />}
     >
       <Text color="muted">Enter the code that the subscriber sent you.</Text>
       <TextField
@@ -51,7 +51,7 @@ export function JoinSheet({ isOpen, onClose }) {
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
       />
     </Sheet>
   );

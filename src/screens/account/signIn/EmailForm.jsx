@@ -21,7 +21,7 @@ export function EmailForm({ onCodeSent, children }) {
     setErrorMessage(null);
   }
 
-  function submit() {
+  function submitEmail() {
     if (request.isPending) return;
     const email = parseEmail(text);
     setErrorMessage(email ? null : 'Enter an email address, like name@example.com.');
@@ -41,10 +41,10 @@ export function EmailForm({ onCodeSent, children }) {
         autoCorrect={false}
         enterKeyHint="send"
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
       />
       {children}
-      <Button label="Email me a code" isLoading={request.isPending} onPress={submit} />
+      <Button label="Email me a code" isLoading={request.isPending} onPress={submitEmail} />
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function useSignInAttempt({ signInWith, syncEnabled, onSignedIn, onAbando
   const [reachedLimit, setReachedLimit] = useState(null);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
-  function finish(account) {
+  function finishSignIn(account) {
     showToast(`Signed in as ${getAccountName(account)}`);
     onSignedIn();
   }
@@ -48,14 +48,14 @@ export function useSignInAttempt({ signInWith, syncEnabled, onSignedIn, onAbando
   });
 
   function finishPrompt() {
-    if (unlink.isSuccess) finish(unlink.data);
+    if (unlink.isSuccess) finishSignIn(unlink.data);
     else onAbandoned?.();
     unlink.reset();
   }
 
   return {
     /** The screen closes only if it is still open when the sign-in succeeds. */
-    start: (input) => attempt.mutate(input, { onSuccess: (account) => account && finish(account) }),
+    start: (input) => attempt.mutate(input, { onSuccess: (account) => account && finishSignIn(account) }),
     reset: attempt.reset,
     isPending: attempt.isPending,
     errorMessage: getErrorMessage(attempt),

@@ -27,11 +27,11 @@ const MIN_POSTER_HEIGHT = 120;
 const MAX_POSTER_HEIGHT = 540;
 
 function usePosterWidth() {
-  const { height, isLandscape } = useLayout();
+  const { height, isLandscape, hasLargeText } = useLayout();
   const { top, bottom } = useScreenInsets();
   const freeHeight =
     height - top - bottom - (isLandscape ? SIDE_BY_SIDE_CHROME_HEIGHT : STACKED_CHROME_HEIGHT);
-  return freeHeight < MIN_POSTER_HEIGHT
+  return hasLargeText || freeHeight < MIN_POSTER_HEIGHT
     ? 0
     : Math.round(Math.min(MAX_POSTER_HEIGHT, freeHeight) * POSTER_ASPECT_RATIO);
 }

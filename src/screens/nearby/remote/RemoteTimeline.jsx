@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components';
 import { formatClock } from '../../../domain/format';
 import { useCast } from '../../../hooks/useCast';
+import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { useTheme } from '../../../theme';
@@ -15,6 +16,7 @@ import { RemoteSlider } from './RemoteSlider';
 export function RemoteTimeline() {
   const { casting, clock } = useServices();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const status = useCast((cast) => cast.status);
   const seekStepSec = useSettings((settings) => settings.seekStepSec);
   const seek = useCastAction(casting.seekTo);
@@ -41,9 +43,11 @@ export function RemoteTimeline() {
         </Text>
         {durationSec > 0 ? (
           <>
-            <Text variant="caption" color="muted" isTabular>
-              {formatEndTime({ positionSec, durationSec, speed: status.speed }, clock.now())}
-            </Text>
+            {hasLargeText ? null : (
+              <Text variant="caption" color="muted" isTabular>
+                {formatEndTime({ positionSec, durationSec, speed: status.speed }, clock.now())}
+              </Text>
+            )}
             <Text variant="caption" color="muted" isTabular className="min-w-14 text-right">
               −{formatClock(durationSec - positionSec)}
             </Text>

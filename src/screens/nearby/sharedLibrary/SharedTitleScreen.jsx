@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ErrorState, ListSkeleton, PillToggles, Screen, StateFrame } from '../../../components';
+import { formatSeasonName } from '../../../domain/format';
 import { findResumeVideo } from '../../../domain/nearby/sharedVideos';
 import { useAction } from '../../../hooks/useAction';
 import { useLayout } from '../../../hooks/useLayout';
@@ -18,7 +19,7 @@ const MAX_COLUMN_WIDTH = 688;
 
 function listSeasonOptions(videos) {
   const seasonNumbers = [...new Set(videos.map(({ seasonNumber }) => seasonNumber))];
-  return seasonNumbers.map((value) => ({ value, label: value === 0 ? 'Specials' : `Season ${value}` }));
+  return seasonNumbers.map((value) => ({ value, label: formatSeasonName(value) }));
 }
 
 function VideoList({ deviceId, deviceName, title, videos, onPlaying }) {

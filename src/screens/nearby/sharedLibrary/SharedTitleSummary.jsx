@@ -9,11 +9,11 @@ import { describeVideoProgress } from './describeVideoProgress';
 
 /** The poster, name and overview of a shared title, with the button that plays `video`. */
 export function SharedTitleSummary({ title, posterUri, video, isPending, onPlay }) {
-  const { isTablet, fontScale } = useLayout();
+  const { isTablet, hasLargeText } = useLayout();
   const verb = video.startSec > 0 ? 'Resume' : 'Play';
   return (
     <>
-      <View className={`gap-4 ${fontScale >= 1.5 ? '' : 'flex-row items-end'}`}>
+      <View className={`gap-4 ${hasLargeText ? '' : 'flex-row items-end'}`}>
         <View className="self-start rounded-artwork" style={{ boxShadow: '0 12px 28px rgba(0, 0, 0, 0.3)' }}>
           <Artwork uri={posterUri} name={title.name} width={isTablet ? 180 : 120} />
         </View>

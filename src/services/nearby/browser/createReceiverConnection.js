@@ -24,15 +24,15 @@ export function createReceiverConnection({ onConnectedChange }) {
 
   function waitForMessage(signal) {
     return new Promise((resolve) => {
-      const timer = setTimeout(finish, POLL_DURATION_MS);
-      function finish() {
+      const timer = setTimeout(resolvePoll, POLL_DURATION_MS);
+      function resolvePoll() {
         clearTimeout(timer);
-        signal.removeEventListener('abort', finish);
+        signal.removeEventListener('abort', resolvePoll);
         resolve();
       }
-      signal.addEventListener('abort', finish);
+      signal.addEventListener('abort', resolvePoll);
       finishPoll?.();
-      finishPoll = finish;
+      finishPoll = resolvePoll;
     });
   }
 
