@@ -19,7 +19,7 @@ function selectDetails({ status, playable, positionSec, durationSec }) {
   return joinDetails(playable?.episodeCode, durationSec > 0 && formatTimeLeft(durationSec - positionSec));
 }
 
-/** Tells PlaybackHost where the thumbnail is, so that it draws the live video over it while the tabs show. */
+/** Tells PlaybackHost where the thumbnail is, so that it draws the live video over it while its screen is focused. */
 function useVideoSlot() {
   const { playerWindow } = useServices();
   const isFocused = useIsFocused();
@@ -35,9 +35,10 @@ function useVideoSlot() {
   }, [isFocused, playerWindow]);
 
   useEffect(() => {
+    if (!isFocused) return undefined;
     publishFrame();
     return () => playerWindow.store.setState({ miniVideoFrame: null });
-  }, [publishFrame, playerWindow, width, height]);
+  }, [isFocused, publishFrame, playerWindow, width, height]);
 
   return { slotRef, publishFrame };
 }
@@ -92,7 +93,7 @@ function MiniPlayerCard({ playable }) {
   );
 }
 
-/** The bar above the tabs while a video plays outside the Player. */
+/** The bar at the bottom of the screen while a video plays outside the Player. */
 export function MiniPlayer() {
   const playable = usePlayback((state) => state.playable);
   const isFullScreen = usePlayerWindow((state) => state.isFullScreen);

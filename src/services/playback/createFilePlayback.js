@@ -36,7 +36,7 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
     runner?.seekTo(positionSec);
   }
 
-  function release({ isComplete = false } = {}) {
+  function releasePlayer({ isComplete = false } = {}) {
     isStopped = true;
     runner?.stop();
     return isComplete ? recorder?.complete() : recorder?.close();
@@ -63,18 +63,18 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
   }
 
   function handleFailure({ isConnectionLost }) {
-    release();
+    releasePlayer();
     if (isConnectionLost) showError('connectionLost');
     else diagnoseFailure().then(showError, showThrownError);
   }
 
   function handleEnd() {
-    release({ isComplete: true });
+    releasePlayer({ isComplete: true });
     store.setState(({ durationSec }) => ({ status: 'ended', isPlaying: false, positionSec: durationSec }));
     onEnd();
   }
 
-  async function load(requestedStartSec) {
+  async function loadFile(requestedStartSec) {
     const playable = await source.loadItem();
     if (isStopped) return;
     const startSec = requestedStartSec ?? playable.startSec;
@@ -118,7 +118,7 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
     source,
     tracks,
     /** Starts at `startSec`, or where the viewer left off. A failure becomes the store's error. */
-    start: (startSec) => load(startSec).catch(showThrownError),
+    start: (startSec) => loadFile(startSec).catch(showThrownError),
     seekTo(positionSec) {
       movePlayer(positionSec);
       recorder?.recordSeek(store.getState());
@@ -132,7 +132,7 @@ export function createFilePlayback(context, { store, source, onEnd, onSaveResult
     async stop(options) {
       isReplaced = true;
       tracks.stop();
-      await release(options);
+      await releasePlayer(options);
     },
   };
 }

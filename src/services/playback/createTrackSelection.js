@@ -3,6 +3,9 @@ import { chooseAudioTrack, chooseSubtitleTrack, getTrackPreference } from '../..
 import { readPickedTrack } from '../subtitles/subtitleFiles';
 import { createTrackMemory } from './createTrackMemory';
 
+/** Decoding a long subtitle file blocks the JavaScript thread, so it waits until the loaded video has been drawn. */
+const FILE_READ_DELAY_MS = 150;
+
 /** Chooses one file's audio and subtitle tracks, applies them to the player in `store`, and remembers changes. */
 export function createTrackSelection(context, store) {
   const { settings, filePicker, fileSystem } = context;
@@ -14,9 +17,8 @@ export function createTrackSelection(context, store) {
   const chosenTracks = { audio: null, subtitle: null };
   const unreadableTrackIds = new Set();
   let isStopped = false;
-  let startReadingFiles;
-  /** Decoding a long subtitle file blocks the JavaScript thread, so it waits until the video is on screen. */
-  const readingAllowed = new Promise((resolve) => (startReadingFiles = resolve));
+  let allowReading;
+  const readingAllowed = new Promise((resolve) => (allowReading = resolve));
 
   function updateState(patch) {
     if (!isStopped) store.setState(patch);
@@ -66,6 +68,7 @@ export function createTrackSelection(context, store) {
   }
 
   async function chooseSubtitles(track) {
+    allowReading();
     chosenTracks.subtitle = track;
     preferences = { ...preferences, subtitleLanguage: getTrackPreference(track) };
     await Promise.all([applySubtitles(), memory.savePreferences(preferences)]);
@@ -84,7 +87,9 @@ export function createTrackSelection(context, store) {
     },
 
     /** Call once the player has loaded. */
-    startReadingFiles,
+    startReadingFiles() {
+      setTimeout(allowReading, FILE_READ_DELAY_MS);
+    },
 
     setEmbeddedTracks({ audioTracks, subtitleTracks }) {
       embeddedSubtitleTracks = subtitleTracks;
@@ -127,7 +132,7 @@ export function createTrackSelection(context, store) {
     /** From here on the store belongs to the next file. */
     stop() {
       isStopped = true;
-      startReadingFiles();
+      allowReading();
     },
   };
 }

@@ -17,13 +17,18 @@ function selectDetails({ status, playable, positionSec }) {
 }
 
 /** The name of what plays, above its episode, or its year and current chapter. */
-export function PlayerTitle({ variant }) {
+export function PlayerTitle({ variant, lineCount = 1 }) {
   const name = usePlayback((state) => state.playable?.name);
   const details = usePlayback(selectDetails);
   if (!name) return null;
   return (
     <View>
-      <Text role="heading" variant={variant} numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <Text
+        role="heading"
+        variant={variant}
+        numberOfLines={lineCount}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {name}
       </Text>
       {details ? (

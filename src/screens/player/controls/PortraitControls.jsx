@@ -28,7 +28,7 @@ export function PortraitControls() {
           <InlinePrompts className="pb-3" />
           <View pointerEvents="box-none" className="flex-row items-center gap-2">
             <View pointerEvents="none" className="flex-1">
-              <PlayerTitle variant="title" />
+              <PlayerTitle variant="title" lineCount={isSpacious ? 2 : 1} />
             </View>
             {isCompact ? null : <ContentsButtons />}
             <RotateButton />

@@ -35,10 +35,11 @@ export function TopBar({ action, children }) {
   const navigation = useNavigation();
   const { playback } = useServices();
   const { store } = usePlayerUi();
+  const showMiniPlayer = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
   return (
     <View pointerEvents="box-none" className="flex-row items-center gap-2">
       <RoundButton icon={X} label="Close player" onPress={playback.close} />
-      <RoundButton icon={ChevronDown} label="Mini player" onPress={() => navigation.navigate('Tabs')} />
+      <RoundButton icon={ChevronDown} label="Mini player" onPress={showMiniPlayer} />
       <View pointerEvents="none" className="flex-1 px-1">
         {children}
       </View>

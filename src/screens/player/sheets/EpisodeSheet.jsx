@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { ErrorState, ListSkeleton, PillToggles, Sheet } from '../../../components';
+import { formatSeasonName } from '../../../domain/format';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { useServices } from '../../../hooks/useServices';
@@ -25,7 +26,7 @@ function EpisodeList({ series, onClose }) {
   const episodes = seasons.find((season) => season.seasonNumber === seasonNumber)?.episodes ?? [];
   const seasonOptions = seasons.map(({ seasonNumber: value }) => ({
     value,
-    label: value === 0 ? 'Specials' : `Season ${value}`,
+    label: formatSeasonName(value),
   }));
   const currentIndex = episodes.findIndex((episode) => containsFile(episode, fileId));
   const isLongList = episodes.length * EPISODE_ROW_HEIGHT > height * 0.6;
