@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { useDeferredSheetAction } from '../hooks/useDeferredSheetAction';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -10,20 +10,9 @@ import { Sheet } from './Sheet';
  * @param {{ isOpen: boolean, onClose: () => void, title: string, actions: { label: string, detail?: string, icon?: Function, tint?: string, isDestructive?: boolean, onPress: () => void }[] }} props
  */
 export function ActionSheet({ actions, ...sheetProps }) {
-  const chosenAction = useRef(null);
-
-  function chooseAction(action) {
-    chosenAction.current = action;
-    sheetProps.onClose();
-  }
-
-  function runChosenAction() {
-    chosenAction.current?.onPress();
-    chosenAction.current = null;
-  }
-
+  const { closeAndRun, onClosed } = useDeferredSheetAction(sheetProps.onClose);
   return (
-    <Sheet {...sheetProps} onClosed={runChosenAction}>
+    <Sheet {...sheetProps} onClosed={onClosed}>
       <View className="-mx-3.5">
         {actions.filter(Boolean).map((action, index) => (
           <ListRow
@@ -34,7 +23,7 @@ export function ActionSheet({ actions, ...sheetProps }) {
             tint={action.tint}
             isDestructive={action.isDestructive}
             hasChevron={false}
-            onPress={() => chooseAction(action)}
+            onPress={() => closeAndRun(action.onPress)}
           />
         ))}
       </View>

@@ -22,7 +22,7 @@ export function ConfirmSheet({
 }) {
   const confirmation = useMutation({ mutationFn: async () => onConfirm(), onSuccess: () => onClose() });
 
-  function cancel() {
+  function handleCancel() {
     confirmation.reset();
     onClose();
   }
@@ -30,7 +30,7 @@ export function ConfirmSheet({
   return (
     <Sheet
       {...sheetProps}
-      onClose={cancel}
+      onClose={handleCancel}
       footer={
         <>
           <Button
@@ -39,7 +39,7 @@ export function ConfirmSheet({
             isLoading={confirmation.isPending}
             onPress={() => confirmation.mutate()}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+          <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
         </>
       }
     >

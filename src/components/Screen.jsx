@@ -59,8 +59,10 @@ export function Screen({ isTab, footer, isScrollable = true, children, ...header
   const Header = isTab ? TabHeader : StackHeader;
   const fullWidthStyle = { paddingHorizontal: pageInset };
   const columnStyle = { ...fullWidthStyle, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' };
+  // The keyboard covers the footer's bottom inset, so that the footer sits directly on it.
+  const keyboardOffset = footer ? -insets.bottom : 0;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={{ flex: 1 }}>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top + 8 }}>
         <View className="pb-2" style={isTab && isScrollable ? columnStyle : fullWidthStyle}>
           <Header {...headerProps} />

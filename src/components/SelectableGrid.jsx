@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
+import { useBackToExitMode } from '../hooks/useBackToExitMode';
 import { useLayout } from '../hooks/useLayout';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { SelectionBar } from './SelectionBar';
@@ -49,16 +49,16 @@ export function GridSkeleton({ shape }) {
 
 /** A TitleCard that a long press, or a press while `selection` is active, selects. */
 export function SelectableCard({ title, selection, ...cardProps }) {
-  const toggle = () => selection.toggle(title);
+  const toggleTitle = () => selection.toggle(title);
   const selectingProps = selection.isActive
-    ? { isSelected: selection.isSelected(title), onPress: toggle }
+    ? { isSelected: selection.isSelected(title), onPress: toggleTitle }
     : {};
   return (
     <TitleCard
       title={title}
-      onLongPress={toggle}
+      onLongPress={toggleTitle}
       accessibilityActions={[{ name: 'longpress', label: 'Select' }]}
-      onAccessibilityAction={toggle}
+      onAccessibilityAction={toggleTitle}
       {...selectingProps}
       {...cardProps}
     />
@@ -72,7 +72,7 @@ export function SelectableCard({ title, selection, ...cardProps }) {
 export function SelectableGrid({ selection, renderCard, shape, endInset = 0, children, ...listProps }) {
   const { columnCount, cardWidth, pageInset } = useGridMetrics(shape, endInset);
   const insets = useScreenInsets();
-  usePreventRemove(selection.isActive, selection.stop);
+  useBackToExitMode(selection.isActive, selection.stop);
   return (
     <>
       <View className="flex-1">

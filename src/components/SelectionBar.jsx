@@ -32,16 +32,16 @@ export function SelectionBar({ selection }) {
   const heading = isEmpty ? 'Select titles' : `${titles.length} selected`;
   useAnnouncement(heading);
 
-  function finish(outcome) {
+  function finishSelection(outcome) {
     showToast(`${subject} ${outcome}`);
     selection.stop();
   }
 
   const toggleSeen = useAction(() => viewing.setTitlesSeen(titleIds, !areAllSeen), {
-    onSuccess: () => finish(areAllSeen ? 'marked unseen' : 'marked seen'),
+    onSuccess: () => finishSelection(areAllSeen ? 'marked unseen' : 'marked seen'),
   });
   const toggleListed = useAction(() => viewing.setListed(titleIds, 'watchlist', !areAllListed), {
-    onSuccess: () => finish(areAllListed ? 'removed from Watchlist' : 'added to Watchlist'),
+    onSuccess: () => finishSelection(areAllListed ? 'removed from Watchlist' : 'added to Watchlist'),
   });
 
   return (
@@ -79,7 +79,7 @@ export function SelectionBar({ selection }) {
         subject={subject}
         isOpen={isConfirmingDelete}
         onClose={() => setIsConfirmingDelete(false)}
-        onConfirm={() => library.deleteTitles(titleIds).then(() => finish('deleted'))}
+        onConfirm={() => library.deleteTitles(titleIds).then(() => finishSelection('deleted'))}
       />
     </View>
   );

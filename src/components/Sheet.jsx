@@ -2,59 +2,21 @@ import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useLayout } from '../hooks/useLayout';
 import { ThemeScope, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useSheetPlacement } from './useSheetPlacement';
 import { useSheetPresence } from './useSheetPresence';
 import { useSheetQueue } from './useSheetQueue';
 
-const RADIUS = 20;
-const SIDE_WIDTH = 360;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
 
-/** Returns how a sheet is placed: a dialog on tablets, at the side in landscape, else at the bottom. */
-function usePlacement() {
-  const { isTablet, isLandscape, height } = useLayout();
-  const insets = useSafeAreaInsets();
-  if (isTablet) {
-    return {
-      container: { justifyContent: 'center', alignItems: 'center', padding: 48 },
-      panel: { width: 520, borderRadius: RADIUS, paddingBottom: 12 },
-      offset: { x: 0, y: 40, opacity: 0 },
-    };
-  }
-  if (isLandscape) {
-    return {
-      // A video stays watchable beside it.
-      scrimOpacity: 0.25,
-      container: { alignItems: 'flex-end' },
-      panel: {
-        flex: 1,
-        width: SIDE_WIDTH + insets.right,
-        paddingRight: insets.right,
-        paddingBottom: insets.bottom,
-        borderTopLeftRadius: RADIUS,
-        borderBottomLeftRadius: RADIUS,
-      },
-      offset: { x: SIDE_WIDTH + insets.right, y: 0, opacity: 1 },
-    };
-  }
-  return {
-    isDraggable: true,
-    container: { justifyContent: 'flex-end', paddingTop: insets.top + 12 },
-    panel: { paddingBottom: insets.bottom + 8, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-    offset: { x: 0, y: height * 0.8, opacity: 1 },
-  };
-}
-
 function SheetPanel({ progress, onClose, title, action, footer, isScrollable = true, children }) {
   const { colors } = useTheme();
-  const { container, panel, offset, isDraggable = false, scrimOpacity = 0.6 } = usePlacement();
+  const { container, panel, offset, isDraggable = false, scrimOpacity = 0.6 } = useSheetPlacement();
   const dragY = useSharedValue(0);
   const dragGesture = Gesture.Pan()
     .enabled(isDraggable)

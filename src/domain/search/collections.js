@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { criteriaSchema } from './criteria';
 
-export const MAX_COLLECTION_NAME_LENGTH = 60;
+const MAX_COLLECTION_NAME_LENGTH = 60;
 
 export const COLLECTION_SORTS = [
   { value: 'added', label: 'Newest' },

@@ -24,7 +24,7 @@ import {
 } from './filterOptions';
 
 /** The `source` value of imported and uploaded videos. */
-export const IMPORTED_SOURCE = 'imported';
+const IMPORTED_SOURCE = 'imported';
 
 /**
  * A filter reads either a `column` of `titles`, or the values that `getValues` puts in the search

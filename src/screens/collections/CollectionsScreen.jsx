@@ -15,9 +15,11 @@ import {
   Screen,
   StateFrame,
 } from '../../components';
+import { useBackToExitMode } from '../../hooks/useBackToExitMode';
 import { useCollections } from '../../hooks/useCollections';
 import { useLayout } from '../../hooks/useLayout';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useTileWidth } from '../../hooks/useTileWidth';
 import { CollectionCard } from './CollectionCard';
 import { ReorderList } from './ReorderList';
 
@@ -25,10 +27,9 @@ const GAP = 12;
 const MIN_CARD_WIDTH = 230;
 
 function CollectionGrid({ collections, onCreate, onReorder }) {
-  const { contentWidth, pageInset } = useLayout();
+  const { pageInset } = useLayout();
   const insets = useScreenInsets();
-  const rowWidth = contentWidth - 2 * pageInset + GAP;
-  const cardWidth = Math.floor(rowWidth / Math.max(2, Math.floor(rowWidth / MIN_CARD_WIDTH))) - GAP;
+  const cardWidth = useTileWidth(MIN_CARD_WIDTH, GAP);
 
   if (collections.isPending) return <GridSkeleton shape="wide" />;
   if (collections.isError || collections.data.length === 0) {
@@ -79,12 +80,12 @@ export function CollectionsScreen() {
   const [isReordering, setIsReordering] = useState(false);
   const createCollection = () => navigation.navigate('EditCollection');
   const stopReordering = () => setIsReordering(false);
+  useBackToExitMode(isReordering, stopReordering);
 
   if (isReordering) {
     return (
       <Screen
         title="Reorder"
-        onBack={stopReordering}
         actions={<IconButton icon={Check} label="Done" variant="accent" onPress={stopReordering} />}
       >
         <ReorderList collections={collections.data} />

@@ -1,5 +1,5 @@
 import Film from 'lucide-react-native/icons/film';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from '../../components';
@@ -31,7 +31,8 @@ function DetailSkeleton() {
   );
 }
 
-function TitleDetail({ detail }) {
+// Memoised, because the query re-renders its screen on every change of focus.
+const TitleDetail = memo(function TitleDetail({ detail }) {
   const { contentWidth, isTablet } = useLayout();
   const [chosenSeasonNumber, setChosenSeasonNumber] = useState(detail.resume.seasonNumber);
   const [fileTarget, setFileTarget] = useState(null);
@@ -50,7 +51,7 @@ function TitleDetail({ detail }) {
       {fileTarget ? <FileSheets detail={detail} target={fileTarget} onChange={setFileTarget} /> : null}
     </View>
   );
-}
+});
 
 /** Everything about the movie, series or video `route.params.titleId`. */
 export function DetailScreen({ navigation, route }) {

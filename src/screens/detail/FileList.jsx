@@ -10,7 +10,7 @@ import { joinDetails } from '../../domain/format';
 import { usePlayFile } from '../../hooks/usePlayFile';
 import { summarizeFile } from './describeFile';
 
-function nameVersion(file, files) {
+function formatVersionName(file, files) {
   const name = joinDetails(file.edition, file.partNumber && `Part ${file.partNumber}`);
   const unnamedFiles = files.filter(({ edition, partNumber }) => !edition && !partNumber);
   return name || (unnamedFiles.length > 1 ? `Version ${unnamedFiles.indexOf(file) + 1}` : 'Standard version');
@@ -49,7 +49,7 @@ export function FileList({ detail, onOpenSheet }) {
           {files.map((file) => (
             <PlayableRow
               key={file.id}
-              name={nameVersion(file, files)}
+              name={formatVersionName(file, files)}
               file={file}
               onOpenSheet={onOpenSheet}
             />

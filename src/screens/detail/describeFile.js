@@ -5,7 +5,7 @@ import { formatCodec, getCodecFamily } from '../../domain/search/fileTraits';
 
 const HDR_NAMES = { smpte2084: 'HDR10', 'arib-std-b67': 'HLG' };
 
-const nameCodec = (codec) => codec && formatCodec(getCodecFamily(codec));
+const formatCodecName = (codec) => codec && formatCodec(getCodecFamily(codec));
 
 /** Returns a file's length, picture, container and size on one line. */
 export function summarizeFile(file) {
@@ -25,10 +25,10 @@ export function listFileFacts(file) {
     ['Size', formatBytes(file.sizeBytes)],
     ['Length', file.durationSec && formatDuration(file.durationSec)],
     ['Resolution', file.width && `${file.width} × ${file.height}`],
-    ['Video', joinDetails(nameCodec(file.videoCodec), HDR_NAMES[file.hdrTransfer])],
+    ['Video', joinDetails(formatCodecName(file.videoCodec), HDR_NAMES[file.hdrTransfer])],
     ...file.audioTracks.map(({ language, codec, channels }) => [
       'Audio',
-      joinDetails(getLanguageName(language), nameCodec(codec), channels && formatChannels(channels)),
+      joinDetails(getLanguageName(language), formatCodecName(codec), channels && formatChannels(channels)),
     ]),
     [
       'Subtitles',

@@ -5,7 +5,7 @@ import { Artwork, IconButton, ListGroup, ListRow } from '../../components';
 import { formatBytes, formatCount, joinDetails } from '../../domain/format';
 import { groupByKeys } from '../../domain/library/segments';
 
-function TitleRow({ downloads, onRemove }) {
+function FinishedRow({ downloads, onRemove }) {
   const navigation = useNavigation();
   const [{ titleId, titleName, posterUri, seasonNumber }] = downloads;
   const sizeBytes = downloads.reduce((total, download) => total + download.sizeBytes, 0);
@@ -38,7 +38,7 @@ export function FinishedGroup({ downloads, onRemove }) {
   return (
     <ListGroup title="Ready to watch offline">
       {[...downloadsByTitleId].map(([titleId, titleDownloads]) => (
-        <TitleRow key={titleId} downloads={titleDownloads} onRemove={onRemove} />
+        <FinishedRow key={titleId} downloads={titleDownloads} onRemove={onRemove} />
       ))}
       {downloadsByTitleId.size > 1 ? (
         <ListRow title="Remove all downloads" isDestructive onPress={() => onRemove(downloads)} />

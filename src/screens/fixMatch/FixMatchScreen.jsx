@@ -45,7 +45,7 @@ function FixMatch({ detail, fileId, isSaved, onSaved }) {
     onSuccess: onSaved,
   });
 
-  function submit() {
+  function submitForm() {
     setHasSubmitted(true);
     if (edit) save.run();
     else showToast('Not saved. Check the marked fields.', { tone: 'danger' });
@@ -54,7 +54,9 @@ function FixMatch({ detail, fileId, isSaved, onSaved }) {
   return (
     <Screen
       title={TITLE}
-      footer={mode === 'edit' ? <Button label="Save" isLoading={save.isPending} onPress={submit} /> : null}
+      footer={
+        mode === 'edit' ? <Button label="Save" isLoading={save.isPending} onPress={submitForm} /> : null
+      }
     >
       <Text variant="secondary" color="muted" numberOfLines={2} className="-my-2 text-center">
         {file?.fileName ?? `${detail.name}, ${formatCount(detail.files.length, 'file')}`}

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Cast from 'lucide-react-native/icons/cast';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -41,7 +41,8 @@ function LibraryHeader({ isSolid }) {
   );
 }
 
-function LibraryHome({ home }) {
+// Memoised, because the query re-renders its screen on every change of focus.
+const LibraryHome = memo(function LibraryHome({ home }) {
   const navigation = useNavigation();
   const insets = useScreenInsets();
   const { pageInset } = useLayout();
@@ -76,7 +77,7 @@ function LibraryHome({ home }) {
       </Animated.ScrollView>
     </View>
   );
-}
+});
 
 /** The Library tab: the hero and the rows, or the ways to add videos while there are none. */
 export function LibraryScreen() {

@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import { ScrollView, View } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  EmptyState,
-  ErrorState,
-  SectionHeader,
-  Skeleton,
-  SkeletonGroup,
-} from '../../components';
+import { Chip, EmptyState, ErrorState, SectionHeader, Skeleton, SkeletonGroup } from '../../components';
 import { EMPTY_CRITERIA } from '../../domain/search/criteria';
-import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { useGenres, useRecentSearches, useResultCount } from '../../hooks/useSearch';
-import { useServices } from '../../hooks/useServices';
+import { useGenres, useResultCount } from '../../hooks/useSearch';
+import { useTileWidth } from '../../hooks/useTileWidth';
 import { GenreTile, getGenreTileHeight } from './GenreTile';
+import { RecentSearches } from './RecentSearches';
 
 const GAP = 12;
 const MIN_TILE_WIDTH = 220;
@@ -31,37 +22,6 @@ const SUGGESTED_FILTERS = [
   { label: 'Unseen', filters: { watchState: 'unseen' } },
   { label: 'In progress', filters: { watchState: 'inProgress' } },
 ];
-
-function RecentSearches({ onSearch }) {
-  const { data: queries = [] } = useRecentSearches();
-  const clearing = useAction(useServices().recentSearches.clearQueries);
-  if (queries.length === 0) return null;
-  return (
-    <View>
-      <View className="flex-row items-center justify-between">
-        <SectionHeader title="Recent" />
-        <Button
-          label="Clear"
-          aria-label="Clear recent searches"
-          variant="text"
-          size="small"
-          className="-mr-2"
-          onPress={clearing.run}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-x-2">
-        {queries.map((query) => (
-          <Chip
-            key={query}
-            label={query}
-            icon={History}
-            onPress={() => onSearch({ ...EMPTY_CRITERIA, query })}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 function NoGenres({ onSearch }) {
   const navigation = useNavigation();
@@ -92,9 +52,7 @@ function NoGenres({ onSearch }) {
 
 function Genres({ onSearch }) {
   const genres = useGenres();
-  const { contentWidth, pageInset } = useLayout();
-  const rowWidth = contentWidth - 2 * pageInset + GAP;
-  const tileWidth = Math.floor(rowWidth / Math.max(2, Math.floor(rowWidth / MIN_TILE_WIDTH))) - GAP;
+  const tileWidth = useTileWidth(MIN_TILE_WIDTH, GAP);
   const gridStyle = { flexDirection: 'row', flexWrap: 'wrap', gap: GAP };
 
   if (genres.isError) return <ErrorState title="Couldn’t load your genres" onRetry={genres.refetch} />;

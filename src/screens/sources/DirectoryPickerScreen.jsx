@@ -5,7 +5,16 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useId } from 'react';
 import { View } from 'react-native';
 
-import { Button, EmptyState, ErrorState, ListRow, ListSkeleton, Screen, Text } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  ListSkeleton,
+  Screen,
+  StateFrame,
+  Text,
+} from '../../components';
 import { formatBytes } from '../../domain/format';
 import { getDirectoryPath, getFileName, joinPath } from '../../domain/paths';
 import { useAction } from '../../hooks/useAction';
@@ -17,11 +26,13 @@ function EntryList({ query, onOpen }) {
   const columnStyle = useListColumnStyle();
   if (query.isError) {
     return (
-      <ErrorState
-        title="Couldn’t open this folder"
-        message={describeConnectionError(query.error)}
-        onRetry={query.refetch}
-      />
+      <StateFrame>
+        <ErrorState
+          title="Couldn’t open this folder"
+          message={describeConnectionError(query.error)}
+          onRetry={query.refetch}
+        />
+      </StateFrame>
     );
   }
   if (query.isPending) {
@@ -34,11 +45,13 @@ function EntryList({ query, onOpen }) {
   const entries = query.data;
   if (entries.length === 0) {
     return (
-      <EmptyState
-        icon={Folder}
-        title="No videos here yet"
-        message="Go back to pick another folder, or use this one and add videos to it later."
-      />
+      <StateFrame>
+        <EmptyState
+          icon={Folder}
+          title="No videos here yet"
+          message="Go back to pick another folder, or use this one and add videos to it later."
+        />
+      </StateFrame>
     );
   }
   return (

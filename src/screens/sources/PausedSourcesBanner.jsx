@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Banner, Button, OptionSheet, Text } from '../../components';
 import { formatCount } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
+import { useDeferredSheetAction } from '../../hooks/useDeferredSheetAction';
 import { useServices } from '../../hooks/useServices';
 
 /** Lets the viewer pick the active one among `sources` of one category, when the tier pauses some. */
@@ -12,21 +13,12 @@ export function PausedSourcesBanner({ sources, noun }) {
   const navigation = useNavigation();
   const services = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const opensPaywall = useRef(false);
+  const { closeAndRun, onClosed } = useDeferredSheetAction(() => setIsOpen(false));
   const activation = useAction((sourceId) => services.sources.activateSource(sourceId));
   const pausedCount = sources.filter(({ isPaused }) => isPaused).length;
   if (pausedCount === 0) return null;
 
-  function closeForPaywall() {
-    opensPaywall.current = true;
-    setIsOpen(false);
-  }
-
-  function handleClosed() {
-    if (opensPaywall.current) navigation.navigate('Paywall', { feature: 'sources' });
-    opensPaywall.current = false;
-  }
-
+  const openPaywall = () => navigation.navigate('Paywall', { feature: 'sources' });
   return (
     <>
       <Banner
@@ -40,7 +32,7 @@ export function PausedSourcesBanner({ sources, noun }) {
       <OptionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        onClosed={handleClosed}
+        onClosed={onClosed}
         title="Which stays active?"
         options={sources.map(({ id, label, fileCount }) => ({
           value: id,
@@ -53,7 +45,7 @@ export function PausedSourcesBanner({ sources, noun }) {
         <Text variant="secondary" color="muted">
           Paused sources keep their videos and your progress, and their downloads still play.
         </Text>
-        <Button label="Keep them all with Pro" variant="tinted" onPress={closeForPaywall} />
+        <Button label="Keep them all with Pro" variant="tinted" onPress={() => closeAndRun(openPaywall)} />
       </OptionSheet>
     </>
   );

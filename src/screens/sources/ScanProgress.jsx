@@ -1,8 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Artwork, ProgressBar, Text } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useServices } from '../../hooks/useServices';
 
 const POSTER_WIDTH = 36;
@@ -12,7 +13,7 @@ export function ScanProgress({ label, progress }) {
   const { sources } = useServices();
   const { foundFileCount, doneFileCount, newTitleIds } = progress;
   const titleIds = newTitleIds.slice(0, useLayout().width < 360 ? 3 : 4);
-  const { data: titles = [] } = useQuery({
+  const { data: titles = [] } = useScreenQuery({
     queryKey: ['library', 'cards', titleIds],
     queryFn: () => sources.listTitleCards(titleIds),
     placeholderData: keepPreviousData,

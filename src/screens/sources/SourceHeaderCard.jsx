@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 
 import { Button, Card, IconTile, PosterFan, Text } from '../../components';
 import { formatBytes } from '../../domain/format';
 import { useAction } from '../../hooks/useAction';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { getSourceIcon } from './getSourceIcon';
@@ -27,7 +27,7 @@ function Figure({ value, label }) {
 
 function SourceIllustration({ source }) {
   const { sources } = useServices();
-  const { data: uris = [] } = useQuery({
+  const { data: uris = [] } = useScreenQuery({
     queryKey: ['library', 'sourcePosters', source.id],
     queryFn: () => sources.listPosterUris(source.id),
   });

@@ -59,7 +59,7 @@ export function describeConnectionError(error) {
 }
 
 /** Returns "just now" or a distance such as "2 hours ago". */
-export function formatScanAge(lastScanAt, nowMs) {
+function formatScanAge(lastScanAt, nowMs) {
   if (nowMs - lastScanAt < MINUTE_MS) return 'just now';
   return formatDistanceStrict(lastScanAt, nowMs, { addSuffix: true });
 }

@@ -5,7 +5,7 @@
  * @param {number} sizeBytes
  * @returns {{ offset: number, length: number } | null}
  */
-export function parseRange(header, sizeBytes) {
+function parseRange(header, sizeBytes) {
   const [, first, last] = /^bytes=(\d*)-(\d*)$/i.exec(header ?? '') ?? [];
   if (!first && !last) return null;
   if (!first) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button, IconButton, Sheet } from '../../../components';
@@ -8,6 +8,7 @@ import { formatCount } from '../../../domain/format';
 import { listActiveFilters, setFilter } from '../../../domain/search/criteria';
 import { FILTER_GROUPS } from '../../../domain/search/filters';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useDeferredSheetAction } from '../../../hooks/useDeferredSheetAction';
 import { useHasPaidFilters, useResultCount } from '../../../hooks/useSearch';
 import { FilterControls } from './FilterControls';
 import { PaidGroupList } from './PaidGroupList';
@@ -37,19 +38,15 @@ export function FiltersSheet({ isOpen, onClose, criteria, onChange }) {
   const navigation = useNavigation();
   const hasPaidFilters = useHasPaidFilters();
   const [openGroup, setOpenGroup] = useState(BASIC_GROUP);
-  const isPaywallRequested = useRef(false);
+  const { closeAndRun, onClosed } = useDeferredSheetAction(onClose);
   const group = hasPaidFilters ? openGroup : BASIC_GROUP;
   const isFirstPage = group === BASIC_GROUP;
 
-  function requestPaywall() {
-    isPaywallRequested.current = true;
-    onClose();
-  }
+  const requestPaywall = () => closeAndRun(() => navigation.navigate('Paywall', { feature: 'filters' }));
 
   function handleClosed() {
     setOpenGroup(BASIC_GROUP);
-    if (isPaywallRequested.current) navigation.navigate('Paywall', { feature: 'filters' });
-    isPaywallRequested.current = false;
+    onClosed();
   }
 
   return (
