@@ -28,9 +28,10 @@ export function createFrameService(context) {
   const artworkStore = createArtworkStore(context);
   let unsubscribers = [];
   let isStopped = false;
+  let isPaused = false;
 
   const canContinue = () =>
-    !isStopped && Object.keys(scanner.store.getState().progressBySourceId).length === 0;
+    !isStopped && !isPaused && Object.keys(scanner.store.getState().progressBySourceId).length === 0;
 
   async function storeFrame({ fileId, durationSec }) {
     // A file that is out of reach is tried again in a later pass.
@@ -72,6 +73,12 @@ export function createFrameService(context) {
   return {
     /** Resolves once the queued lookups have run and every file that needs a frame has been tried. */
     extractMissingFrames,
+
+    /** Extraction competes with a playing video for decoders and bandwidth. */
+    setPaused(shouldPause) {
+      isPaused = shouldPause;
+      if (unsubscribers.length > 0) requestFrames();
+    },
 
     load: artworkStore.removePartialFiles,
 

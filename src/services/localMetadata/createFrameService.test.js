@@ -94,3 +94,10 @@ it('removes the frame of a video that left its source', async () => {
   await extractFrames();
   expect(await services.adapters.fileSystem.listNames('artwork')).toEqual([]);
 });
+
+it('decodes nothing while it is paused', async () => {
+  const { services, extractFrames, decodedNames } = await createFrameSource({ 'a.mp4': null });
+  services.frames.setPaused(true);
+  await extractFrames();
+  expect(decodedNames).toEqual([]);
+});
