@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { closeOnDeletion } from './closeOnDeletion';
 import { createPlaybackSession } from './createPlaybackSession';
 import { followOtherDevices } from './followOtherDevices';
+import { pauseFrameExtraction } from './pauseFrameExtraction';
 import { watchDeviceEvents } from './watchDeviceEvents';
 
 /** Creates the playback session, and the window and device controls that the Player uses. */
@@ -18,6 +19,7 @@ export function createPlaybackServices(context) {
         watchDeviceEvents(session, context),
         closeOnDeletion(session, context),
         followOtherDevices(session, context),
+        pauseFrameExtraction(session, context),
       ];
     },
     async stop() {

@@ -94,3 +94,14 @@ it('tells the owner of a stream once when it is no longer needed', async () => {
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+it('pauses frame extraction from opening a file until closing it', async () => {
+  const { services, playback, fileId } = await startPlayback();
+  await playback.close();
+  const setPaused = jest.spyOn(services.frames, 'setPaused');
+
+  await playback.openFile(fileId);
+  await playback.close();
+
+  expect(setPaused.mock.calls).toEqual([[true], [false]]);
+});
