@@ -50,3 +50,20 @@ test('a shared library is searched and played', async ({ app, page }) => {
   await expect(getButton(page, 'Close player')).toBeVisible();
   await waitUntilPlaying(page);
 });
+
+test('a shared series goes on to its next episode, and resumes there', async ({ app, page }) => {
+  await app.start({ library: 'empty' });
+  await app.navigate('Nearby');
+  await getButton(page, 'Browse Noor’s tablet').click();
+  await page.getByRole('searchbox').fill('night desk');
+  await page.getByRole('button', { name: /^Night Desk/ }).click();
+  await page.getByRole('button', { name: /^Play S1 E1/ }).click();
+  await waitUntilPlaying(page);
+
+  await page.evaluate(() => window.kinora.services.playback.playNext());
+  await waitUntilPlaying(page);
+  await page.evaluate(() => window.kinora.services.playback.seekTo(900));
+  await page.evaluate(() => window.kinora.services.playback.close());
+
+  await expect(page.getByRole('button', { name: /^Resume S1 E2/ })).toBeVisible();
+});

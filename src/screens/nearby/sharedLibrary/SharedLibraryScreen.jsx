@@ -3,9 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Artwork, EmptyState, Screen, SearchField, Text, Touchable } from '../../../components';
+import { Artwork, EmptyState, Screen, SearchField, StateFrame, Text, Touchable } from '../../../components';
 import { GridSkeleton, SelectableGrid } from '../../../components/SelectableGrid';
-import { StateFrame } from '../../../components/StateFrame';
 import { joinDetails } from '../../../domain/format';
 import { MAX_SEARCH_LENGTH } from '../../../domain/nearby/peerMessages';
 import { useLayout } from '../../../hooks/useLayout';

@@ -33,7 +33,7 @@ export function SharedTitleSummary({ title, posterUri, video, isPending, onPlay 
         disabled={isPending}
         onPress={() => onPlay(video.fileId)}
       />
-      <Overview text={title.overview} isCollapsible={title.videos.length > 1} />
+      {title.overview ? <Overview detail={title} isCollapsible={title.videos.length > 1} /> : null}
     </>
   );
 }
