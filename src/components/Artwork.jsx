@@ -8,7 +8,7 @@ import { Logo } from './Logo';
 import { Text } from './Text';
 
 const ASPECT_RATIOS = { poster: 2 / 3, wide: 16 / 9 };
-const MIN_NAMED_WIDTH = 84;
+const MIN_NAMED_WIDTH = 80;
 /** Font size times letters per line, over the width: a word set at that size fills a line. */
 const FULL_WORD_WIDTH_RATIO = 1.45;
 

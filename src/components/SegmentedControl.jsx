@@ -23,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             className="shrink grow p-1"
           >
             <View
-              className={`min-h-9 grow items-center justify-center rounded-[18px] px-2 ${isSelected ? 'bg-accent' : ''}`}
+              className={`min-h-9 grow items-center justify-center rounded-[18px] px-1 ${isSelected ? 'bg-accent' : ''}`}
             >
               <Text variant="label" color={isSelected ? 'white' : 'muted'} className="text-center">
                 {option.label}
