@@ -20,7 +20,7 @@ export const iosFileReceiver = {
     const openedFiles = getSystemModule().takeOpenedFiles();
     return {
       files: openedFiles
-        // An original in Kinora's folder in Files is scanned where it is, so a copy would only take up space.
+        // An original in the app's directory in Files is scanned where it is, so a copy would only take up space.
         .filter(({ uri, isInPlace }) => !(isInPlace && isInDocuments(uri)))
         // What else lies in Documents is the system's copy in Inbox. A file anywhere else may be an original.
         .map(({ uri }) => ({ path: getName(uri), uri, isTemporaryCopy: isInDocuments(uri) })),
