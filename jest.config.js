@@ -57,6 +57,9 @@ function createPhoneProject(platformName) {
 
 module.exports = {
   testTimeout: 60000,
+  // Jest's default on two cores is one process, which slows down as each file's modules pile up in its heap.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject(
       'node',
