@@ -12,8 +12,8 @@ function findChromium() {
 
 module.exports = defineConfig({
   testDir: 'e2e',
-  // The first page load waits for Metro to build the bundle.
-  timeout: 120_000,
+  // The first page load waits for Metro to build the bundle, which takes over two minutes on two busy cores.
+  timeout: 360_000,
   expect: { timeout: 15_000 },
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
